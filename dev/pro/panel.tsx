@@ -1,0 +1,5 @@
+import type { PanelProps } from '../workbench/controls';
+
+export function ProPanel(_: PanelProps) {
+  return null;
+}

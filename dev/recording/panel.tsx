@@ -1,0 +1,5 @@
+import type { PanelProps } from '../workbench/controls';
+
+export function RecordingPanel(_: PanelProps) {
+  return null;
+}

@@ -1,0 +1,9 @@
+import { messageOf } from '@/core/errors';
+
+/** Runs a command-line tool, and ends a failure with one line and exit code 1. */
+export function runScript(main: () => Promise<void>): void {
+  main().catch((error: unknown) => {
+    console.error(messageOf(error));
+    process.exit(1);
+  });
+}

@@ -1,0 +1,5 @@
+import type { PanelProps } from '../workbench/controls';
+
+export function SensorsPanel(_: PanelProps) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { PanelProps } from '../workbench/controls';
+
+export function WatchPanel(_: PanelProps) {
+  return null;
+}

@@ -1,0 +1,1 @@
+export { AppStack as default, ScreenFailure as ErrorBoundary } from '@/root/app-stack';

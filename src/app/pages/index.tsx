@@ -1,0 +1,1 @@
+export { PageListScreen as default } from '@/features/editor/page-list-screen';

@@ -1,0 +1,10 @@
+export interface Ring {
+  value: number;
+  goal: number;
+}
+
+export interface ActivityRings {
+  moveKcal: Ring;
+  exerciseMin: Ring;
+  standHours: Ring;
+}

@@ -1,0 +1,24 @@
+import { getDistance } from 'geolib';
+
+export interface Position {
+  lat: number;
+  lon: number;
+}
+
+/** Separate lines: nothing is drawn or counted between one and the next. */
+export type Lines<P extends Position = Position> = readonly (readonly P[])[];
+
+export const METRES_PER_DEGREE = 111_319.49;
+
+// Without an accuracy geolib rounds to whole metres, which loses a tenth of a slow ride.
+const ACCURACY_M = 0.001;
+
+export function distanceBetweenM(from: Position, to: Position): number {
+  return getDistance(from, to, ACCURACY_M);
+}
+
+/** Degrees east from one longitude to another, the short way round the date line. */
+export function degreesEast(fromLon: number, toLon: number): number {
+  const degrees = toLon - fromLon;
+  return degrees > 180 ? degrees - 360 : degrees < -180 ? degrees + 360 : degrees;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/ui/screen';
+
+export function PageListScreen() {
+  return <Screen title="Data screens">{null}</Screen>;
+}

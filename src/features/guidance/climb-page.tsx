@@ -1,0 +1,3 @@
+export function ClimbPage(_: { inView: boolean }) {
+  return null;
+}

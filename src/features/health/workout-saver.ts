@@ -1,0 +1,5 @@
+import type { Basics } from '../basics';
+
+export async function createWorkoutSaver(_: Basics) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function MapPage(_: { inView: boolean }) {
+  return null;
+}

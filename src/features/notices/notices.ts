@@ -1,0 +1,35 @@
+import { atom, type Atom, type Store } from 'jotai/vanilla';
+import { messageOf } from '@/core/errors';
+import type { Measure } from '@/core/units';
+
+export interface Notice {
+  tone: 'info' | 'success' | 'warning' | 'danger';
+  title: string;
+  detail?: string;
+  figures?: (Measure & { label: string })[];
+}
+
+/** A brief card over whatever screen is showing. */
+export interface Notices {
+  currentAtom: Atom<Notice | null>;
+  show(notice: Notice): void;
+  /** For `.catch`: shows the error's cause under `title`. */
+  failure(title: string): (error: unknown) => void;
+  dismiss(): void;
+}
+
+export function createNotices(store: Store, appActiveAtom: Atom<boolean>): Notices {
+  const pendingAtom = atom<Notice | null>(null);
+
+  function show(notice: Notice) {
+    // News is stale by the time the screen wakes. A failure still matters then.
+    if (store.get(appActiveAtom) || notice.tone === 'danger') store.set(pendingAtom, notice);
+  }
+
+  return {
+    currentAtom: atom((get) => (get(appActiveAtom) ? get(pendingAtom) : null)),
+    show,
+    failure: (title) => (error) => show({ tone: 'danger', title, detail: messageOf(error) }),
+    dismiss: () => store.set(pendingAtom, null),
+  };
+}

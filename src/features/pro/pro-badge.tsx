@@ -1,0 +1,3 @@
+export function ProBadge(_: { feature: import('./service').ProFeature }) {
+  return null;
+}

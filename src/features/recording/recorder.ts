@@ -1,0 +1,74 @@
+import type { Atom } from 'jotai/vanilla';
+import type { Emitter } from 'mitt';
+import type { Cancel } from '@/core/clock';
+import type { Lines, Position } from '@/core/geo/position';
+import type { LogEntry } from '@/core/ride/log';
+import type { Ride } from '@/core/ride/ride';
+import type { LiveRide, SegmentTotals } from '@/core/ride/totals';
+import type { Queries } from '@/storage/database';
+
+export type RecorderState = 'idle' | 'recording' | 'paused' | 'finishing';
+
+export type RideIdentity = Pick<Ride, 'id' | 'startedAt' | 'utcOffsetMin'>;
+
+export interface GpsState {
+  signal: 'off' | 'searching' | 'weak' | 'good' | 'lost';
+  /** The latest fix, before Start too. */
+  position: Position | null;
+}
+
+/** What a sensor measured just now. */
+export interface SensorReading {
+  hr?: number;
+  cadenceRpm?: number;
+  powerW?: number;
+  /** Rolled since the sensor's last reading. */
+  wheelM?: number;
+  wheelSpeedMps?: number;
+}
+
+export interface TimedHeartRate {
+  /** Ride time. */
+  tMs: number;
+  hr: number;
+}
+
+/** Lives outside React. A command that does not fit the state does nothing. */
+export interface Recorder {
+  stateAtom: Atom<RecorderState>;
+  rideAtom: Atom<RideIdentity | null>;
+  /** Changes about once a second. Null while idle, and until a recovered ride is replayed. */
+  liveAtom: Atom<LiveRide | null>;
+  gpsAtom: Atom<GpsState>;
+  /** What the rider must know about the recording: recovered, disk full, fixes staying away. */
+  warningAtom: Atom<{ title: string; detail: string } | null>;
+  /** The track so far. A piece in `done` never changes; `tail` is the short, growing end. */
+  traceAtom: Atom<{ done: Lines; tail: readonly Position[] }>;
+  /** `split` carries the finished segment. A replay emits nothing. */
+  events: Emitter<{ split: SegmentTotals }>;
+
+  /** Whoever starts a ride gives it its id, so the watch passes one. */
+  start(rideId?: string): Promise<void>;
+  pause(): Promise<void>;
+  resume(): Promise<void>;
+  lap(): Promise<void>;
+  /** Enters `finishing`, which ends in `finish`, `discard` or `cancelFinish`. */
+  askToFinish(): Promise<void>;
+  cancelFinish(): Promise<void>;
+  finish(): Promise<void>;
+  discard(): Promise<void>;
+  setPlannedRoute(routeId: string | null): Promise<void>;
+
+  /** Keeps GPS on without a ride, to show its state before Start. */
+  previewGps(): Cancel;
+  /** The ride time of this moment, or null while idle. */
+  rideTimeMs(): number | null;
+  /** Heart rate from `bluetooth` wins over the watch's. */
+  addReading(source: 'bluetooth' | 'watch', reading: SensorReading): void;
+  /** Fills samples that have no heart rate, in a running or finished ride. Resolves once stored. */
+  addLateHeartRate(rideId: string, readings: TimedHeartRate[]): Promise<void>;
+  /** Stores a log recorded elsewhere, merged with any that has its id. Safe to repeat. */
+  importLog(ride: RideIdentity, entries: LogEntry[]): Promise<void>;
+  /** Runs `work` in the transaction that stores a new finished ride, so no kill falls between. */
+  withEachFinishedRide(work: (db: Queries, rideId: string) => Promise<void>): void;
+}

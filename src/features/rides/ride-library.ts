@@ -1,0 +1,48 @@
+import mitt, { type Emitter } from 'mitt';
+import type { Lines } from '@/core/geo/position';
+import type { FinishedRide, Ride, TrackPoint } from '@/core/ride/ride';
+import type { Basics } from '../basics';
+import { unbuilt } from '../unbuilt';
+
+export interface ListedRide extends Ride {
+  /** A few dozen points, for a thumbnail. */
+  outline: Lines;
+}
+
+export interface PeriodTotals {
+  rideCount: number;
+  distanceM: number;
+  movingTimeS: number;
+  ascentM: number;
+}
+
+export type RideChange = Partial<
+  Pick<Ride, 'name' | 'healthSaved' | 'uploadStatus' | 'remoteActivityId'>
+>;
+
+/** The finished rides. */
+export interface RideLibrary {
+  /** Newest first. `after` is the last ride of the page before. */
+  list(page: { limit: number; after?: Ride }): Promise<ListedRide[]>;
+  /** Of the rides whose local start date is `localDate` ("2027-01-04") or later. */
+  totalsSince(localDate: string): Promise<PeriodTotals>;
+  get(rideId: string): Promise<FinishedRide | null>;
+  /** The accepted track in order, in pieces small enough to handle between two frames. */
+  track(rideId: string): AsyncIterable<TrackPoint[]>;
+  update(rideId: string, change: RideChange): Promise<void>;
+  remove(rideId: string): Promise<void>;
+  /** Each carries the ride's id, and follows the commit. */
+  events: Emitter<{ added: string; changed: string; removed: string }>;
+}
+
+export function createRideLibrary(_: Basics): RideLibrary {
+  return {
+    list: unbuilt,
+    totalsSince: unbuilt,
+    get: unbuilt,
+    track: unbuilt,
+    update: unbuilt,
+    remove: unbuilt,
+    events: mitt(),
+  };
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/ui/screen';
+
+export function RoutesScreen() {
+  return <Screen title="Routes">{null}</Screen>;
+}

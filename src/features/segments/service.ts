@@ -1,0 +1,3 @@
+import type { Basics } from '../basics';
+
+export function announceSplits(_: Basics): void {}

@@ -1,0 +1,5 @@
+import { Screen } from '@/ui/screen';
+
+export function SensorsScreen() {
+  return <Screen title="Sensors">{null}</Screen>;
+}

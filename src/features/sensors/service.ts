@@ -1,0 +1,6 @@
+import type { Basics } from '../basics';
+import type { SensorsPlatform } from './platform';
+
+export async function createSensorsService(_: Basics & SensorsPlatform) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Ride } from '@/core/ride/ride';
+
+export function UploadBadge(_: { ride: Ride }) {
+  return null;
+}

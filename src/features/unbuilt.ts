@@ -1,0 +1,3 @@
+export function unbuilt(): never {
+  throw new Error('This part is not built yet.');
+}

@@ -1,0 +1,6 @@
+import type { Basics } from '../basics';
+import type { VoicePlatform } from './platform';
+
+export async function createVoiceService(_: Basics & VoicePlatform) {
+  return {};
+}

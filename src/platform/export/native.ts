@@ -1,0 +1,5 @@
+import type { ExportPlatform } from '@/features/export/platform';
+
+export function nativeExportPlatform(): ExportPlatform {
+  return {} as ExportPlatform;
+}

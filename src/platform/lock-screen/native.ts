@@ -1,0 +1,5 @@
+import type { LockScreenPlatform } from '@/features/lock-screen/platform';
+
+export function nativeLockScreenPlatform(): LockScreenPlatform {
+  return {} as LockScreenPlatform;
+}

@@ -1,0 +1,5 @@
+import type { PagesPlatform } from '@/features/pages/platform';
+
+export function nativePagesPlatform(): PagesPlatform {
+  return {} as PagesPlatform;
+}

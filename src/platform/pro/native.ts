@@ -1,0 +1,5 @@
+import type { ProPlatform } from '@/features/pro/platform';
+
+export function nativeProPlatform(): ProPlatform {
+  return {} as ProPlatform;
+}

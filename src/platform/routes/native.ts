@@ -1,0 +1,5 @@
+import type { RoutesPlatform } from '@/features/routes/platform';
+
+export function nativeRoutesPlatform(): RoutesPlatform {
+  return {} as RoutesPlatform;
+}

@@ -1,0 +1,5 @@
+import type { SensorsPlatform } from '@/features/sensors/platform';
+
+export function nativeSensorsPlatform(): SensorsPlatform {
+  return {} as SensorsPlatform;
+}

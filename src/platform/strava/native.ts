@@ -1,0 +1,5 @@
+import type { StravaPlatform } from '@/features/strava/platform';
+
+export function nativeStravaPlatform(): StravaPlatform {
+  return {} as StravaPlatform;
+}

@@ -1,0 +1,3 @@
+import type { ViewPlatform } from '@/features/view-platform';
+
+export const nativeViews: ViewPlatform = {};

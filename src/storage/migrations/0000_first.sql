@@ -1,0 +1,29 @@
+CREATE TABLE `preferences` (
+	`key` text PRIMARY KEY NOT NULL,
+	`json` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `rides` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`startedAt` text NOT NULL,
+	`endedAt` text,
+	`utcOffsetMin` integer NOT NULL,
+	`state` text NOT NULL,
+	`movingTimeS` real DEFAULT 0 NOT NULL,
+	`elapsedTimeS` real DEFAULT 0 NOT NULL,
+	`distanceM` real DEFAULT 0 NOT NULL,
+	`ascentM` real DEFAULT 0 NOT NULL,
+	`descentM` real DEFAULT 0 NOT NULL,
+	`maxElevM` real,
+	`minElevM` real,
+	`maxSpeedMps` real DEFAULT 0 NOT NULL,
+	`avgHr` real,
+	`maxHr` integer,
+	`healthSaved` integer DEFAULT false NOT NULL,
+	`uploadStatus` text DEFAULT 'none' NOT NULL,
+	`remoteActivityId` text,
+	`plannedRouteId` text
+);
+--> statement-breakpoint
+CREATE INDEX `rides_by_start` ON `rides` (`state`,`startedAt`);

@@ -1,0 +1,22 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { tsconfigPaths: true },
+  test: {
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'app',
+          include: ['{src,dev,server,test}/**/*.test.ts'],
+          exclude: ['**/node_modules/**', 'test/relay/**', 'test/watch/**'],
+        },
+      },
+      { extends: true, test: { name: 'relay', include: ['test/relay/**/*.test.ts'] } },
+      { extends: true, test: { name: 'watch', include: ['test/watch/**/*.test.ts'] } },
+    ],
+    setupFiles: ['test/support/seed-properties.ts'],
+  },
+});
