@@ -10,6 +10,14 @@ export interface Waypoint extends Position {
   name: string;
 }
 
+export interface Climb {
+  /** From the start of the route to the foot. */
+  startM: number;
+  lengthM: number;
+  heightM: number;
+  avgGradePercent: number;
+}
+
 export interface PlannedRoute {
   id: string;
   name: string;

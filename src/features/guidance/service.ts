@@ -1,7 +1,14 @@
 import { atom } from 'jotai/vanilla';
-import type { Guidance } from '@/core/route/route';
+import mitt from 'mitt';
+import type { Climb, Guidance } from '@/core/route/route';
 import type { Basics } from '../basics';
 
+export type GuidanceService = Awaited<ReturnType<typeof createGuidanceService>>;
+
 export async function createGuidanceService(_: Basics) {
-  return { guidanceAtom: atom<Guidance | null>(null), hasClimbsAtom: atom(false) };
+  return {
+    guidanceAtom: atom<Guidance | null>(null),
+    hasClimbsAtom: atom(false),
+    events: mitt<{ offRoute: void; backOnRoute: void; climbStarted: Climb }>(),
+  };
 }
