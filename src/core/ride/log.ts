@@ -46,3 +46,17 @@ export interface SettingsEvent extends Timed {
 
 /** A ride is recording from time 0. Its log opens with its settings. */
 export type LogEntry = Sample | ButtonEvent | SettingsEvent;
+
+export function emptySample(tMs: number): Sample {
+  return {
+    kind: 'sample',
+    tMs,
+    fix: null,
+    pressureHpa: null,
+    hr: null,
+    cadenceRpm: null,
+    powerW: null,
+    wheelM: null,
+    wheelSpeedMps: null,
+  };
+}

@@ -55,3 +55,11 @@ export interface LiveRide {
   segment: SegmentTotals;
   previousSegment: SegmentTotals | null;
 }
+
+const SHORT_RIDE_M = 100;
+const SHORT_RIDE_S = 60;
+
+/** Whether finishing should ask "Discard short ride?". */
+export function isShortRide(totals: Pick<Totals, 'distanceM' | 'timerTimeS'>): boolean {
+  return totals.distanceM < SHORT_RIDE_M || totals.timerTimeS < SHORT_RIDE_S;
+}
