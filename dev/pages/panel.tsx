@@ -1,5 +1,12 @@
-import type { PanelProps } from '../workbench/controls';
+import { Choice, Panel, type PanelProps } from '../workbench/controls';
 
-export function PagesPanel(_: PanelProps) {
-  return null;
+const LEVELS = { '100%': 1, '80%': 0.8, '15%': 0.15, Unknown: -1 };
+
+export function PagesPanel({ phone }: PanelProps) {
+  return (
+    <Panel title="Battery">
+      <Choice label="Charge" knob={phone.pages.batteryLevel} options={LEVELS} />
+      <p>The Battery field reads it once a minute.</p>
+    </Panel>
+  );
 }

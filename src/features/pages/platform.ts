@@ -1,1 +1,4 @@
-export type PagesPlatform = object;
+export interface PagesPlatform {
+  /** Null where the phone does not know. */
+  readBatteryPercent(): Promise<number | null>;
+}

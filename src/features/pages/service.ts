@@ -1,6 +1,9 @@
 import type { Basics } from '../basics';
-import type { PagesPlatform } from './platform';
+import { openPageStore } from './page-store';
+import { createReadings, type ReadingSources } from './readings';
 
-export async function createPagesService(_: Basics & PagesPlatform) {
-  return {};
+export type PagesService = Awaited<ReturnType<typeof createPagesService>>;
+
+export async function createPagesService(services: Basics & ReadingSources) {
+  return { ...(await openPageStore(services)), readingAtom: createReadings(services) };
 }

@@ -1,5 +1,7 @@
+import * as Battery from 'expo-battery';
 import type { PagesPlatform } from '@/features/pages/platform';
+import { batteryPlatform } from './battery';
 
 export function nativePagesPlatform(): PagesPlatform {
-  return {} as PagesPlatform;
+  return batteryPlatform(Battery);
 }

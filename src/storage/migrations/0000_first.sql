@@ -1,3 +1,12 @@
+CREATE TABLE `data_pages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`device` text NOT NULL,
+	`order` integer NOT NULL,
+	`name` text NOT NULL,
+	`kind` text NOT NULL,
+	`slots` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `preferences` (
 	`key` text PRIMARY KEY NOT NULL,
 	`json` text NOT NULL
