@@ -11,11 +11,20 @@ export default defineConfig({
         test: {
           name: 'app',
           include: ['{src,dev,server,test}/**/*.test.ts'],
-          exclude: ['**/node_modules/**', 'test/relay/**', 'test/watch/**'],
+          exclude: ['**/node_modules/**', 'test/relay/**', 'test/watch/**', 'test/native/**'],
         },
       },
       { extends: true, test: { name: 'relay', include: ['test/relay/**/*.test.ts'] } },
       { extends: true, test: { name: 'watch', include: ['test/watch/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'native',
+          include: ['test/native/**/*.test.ts'],
+          testTimeout: 900_000,
+          hookTimeout: 900_000,
+        },
+      },
     ],
     setupFiles: ['test/support/seed-properties.ts'],
   },
