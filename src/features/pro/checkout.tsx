@@ -1,0 +1,109 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { messageOf } from '@/core/errors';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Text } from '@/ui/text';
+import { space, touch } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import type { Notice } from '../notices/notices';
+import { useServices } from '../use-services';
+import type { Offer } from './platform';
+import { useCheckout } from './use-checkout';
+
+/** The paywall's lower half: the price, the buttons and what came of pressing them. */
+export function Checkout({ onMessageShown }: { onMessageShown(): void }) {
+  const { pro, legalUrls } = useServices();
+  const offer = useQuery({ queryKey: ['pro-offer'], queryFn: pro.offer, gcTime: 0 });
+  const [message, setMessage] = useState<Notice | null>(null);
+  const { run, running } = useCheckout(report);
+
+  function report(notice: Notice) {
+    setMessage(notice);
+    AccessibilityInfo.announceForAccessibility(notice.title);
+  }
+
+  return (
+    <View style={styles.checkout}>
+      {message && !running && (
+        <View onLayout={onMessageShown}>
+          <Banner {...message} />
+        </View>
+      )}
+      {offer.isError ? (
+        <Banner
+          tone="warning"
+          title="Could not load the price"
+          detail={messageOf(offer.error)}
+          action={{ label: 'Try again', onPress: offer.refetch }}
+        />
+      ) : (
+        <>
+          <View>
+            <Text variant="heading" color={offer.data ? 'text' : 'muted'} centered>
+              {offer.data ? describeOffer(offer.data) : 'Loading the price…'}
+            </Text>
+            <Text variant="caption" color="muted" centered>
+              Renews automatically until you cancel.
+            </Text>
+          </View>
+          <Button
+            label="Subscribe"
+            busy={running === 'purchase'}
+            disabled={!offer.data || running !== null}
+            onPress={() => run('purchase')}
+          />
+        </>
+      )}
+      <View>
+        <Button
+          kind="plain"
+          label="Restore purchases"
+          busy={running === 'restore'}
+          disabled={running !== null}
+          onPress={() => run('restore')}
+          style={styles.link}
+        />
+        <View style={styles.links}>
+          <LegalLink label="Terms of use" url={legalUrls.terms} report={report} />
+          <LegalLink label="Privacy policy" url={legalUrls.privacy} report={report} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function describeOffer({ price, period: { count, unit } }: Offer): string {
+  return count === 1 ? `${price} a ${unit}` : `${price} every ${count} ${unit}s`;
+}
+
+interface LegalLinkProps {
+  label: string;
+  url: string | undefined;
+  report(notice: Notice): void;
+}
+
+function LegalLink({ label, url, report }: LegalLinkProps) {
+  const { openUrl } = useServices();
+  const fail = (error: unknown) =>
+    report({ tone: 'danger', title: 'Could not open the page', detail: messageOf(error) });
+  return (
+    <Touchable
+      role="link"
+      style={styles.link}
+      onPress={() => (url ? openUrl(url).catch(fail) : fail('This build lacks its address.'))}
+    >
+      <Text variant="caption" color="muted" style={styles.underlined}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkout: { gap: space.md },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.xl },
+  link: { minHeight: touch.min, justifyContent: 'center' },
+  underlined: { textDecorationLine: 'underline' },
+});
