@@ -12,7 +12,7 @@ export const THRESHOLD_POWER_RANGE_W: Range = { min: 50, max: 600 };
 
 /** The stored value of each accent. The theme holds the shade that each has in the dark. */
 export const ACCENT_HEX = {
-  Orange: '#C03E00',
+  Orange: '#AD4A00',
   Red: '#D01124',
   Pink: '#C2186F',
   Purple: '#7B34D6',

@@ -77,7 +77,7 @@ export async function startServices(platform: Platform) {
   announceSplits(linked);
   return {
     ...linked,
-    workouts: await createWorkoutSaver(linked),
+    workouts: createWorkoutSaver(linked),
     strava: await createStravaService(linked),
     voice: await createVoiceService(linked),
     lockScreen: await createLockScreenService(linked),

@@ -1,3 +1,10 @@
+CREATE TABLE `health_saves` (
+	`rideId` text PRIMARY KEY NOT NULL,
+	`tries` integer DEFAULT 0 NOT NULL,
+	`error` text,
+	FOREIGN KEY (`rideId`) REFERENCES `rides`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `data_pages` (
 	`id` text PRIMARY KEY NOT NULL,
 	`device` text NOT NULL,
