@@ -1,7 +1,44 @@
-import type { RoutesPlatform } from '@/features/routes/platform';
+import { createFilePicker } from '@/platform/routes/file-picker';
+import { createKnob } from '../memory';
 import type { World } from '../world';
 
 export function createRoutesStandIns(_: World) {
-  const platform: RoutesPlatform = {};
-  return { platform };
+  /** The picker's next answer, in place of its dialog. */
+  const nextFile = createKnob<File | null>(null);
+  /** The workbench puts the browser's file dialog here. */
+  const dialog = createKnob<() => Promise<File | null>>(async () => null);
+  /** The picker's copies in the app's cache, by address. */
+  const cache = new Map<string, File>();
+
+  const platform = createFilePicker({
+    async getDocumentAsync() {
+      const file = nextFile.get() ?? (await dialog.get()());
+      nextFile.set(null);
+      if (!file) return { canceled: true, assets: null };
+      const uri = `file:///cache/DocumentPicker/${crypto.randomUUID()}`;
+      cache.set(uri, file);
+      return {
+        canceled: false,
+        assets: [{ uri, name: file.name, lastModified: file.lastModified }],
+      };
+    },
+    File: class {
+      constructor(private readonly uri: string) {}
+      get exists() {
+        return cache.has(this.uri);
+      }
+      get size() {
+        return cache.get(this.uri)?.size ?? 0;
+      }
+      async bytes() {
+        const file = cache.get(this.uri);
+        if (!file) throw new Error('File does not exist');
+        return new Uint8Array(await file.arrayBuffer());
+      }
+      delete() {
+        if (!cache.delete(this.uri)) throw new Error('File does not exist');
+      }
+    },
+  });
+  return { platform, nextFile, dialog, cache };
 }

@@ -22,3 +22,7 @@ export function degreesEast(fromLon: number, toLon: number): number {
   const degrees = toLon - fromLon;
   return degrees > 180 ? degrees - 360 : degrees < -180 ? degrees + 360 : degrees;
 }
+
+export function countPoints(lines: Lines): number {
+  return lines.reduce((count, line) => count + line.length, 0);
+}

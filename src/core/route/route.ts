@@ -10,6 +10,12 @@ export interface Waypoint extends Position {
   name: string;
 }
 
+/** A moment at which the route goes by a waypoint. */
+export interface WaypointVisit {
+  name: string;
+  distanceM: number;
+}
+
 export interface Climb {
   /** From the start of the route to the foot. */
   startM: number;
@@ -18,13 +24,32 @@ export interface Climb {
   avgGradePercent: number;
 }
 
-export interface PlannedRoute {
+/** Values at even steps, from the start of the route to its end. */
+export interface RouteProfile {
+  stepM: number;
+  altsM: number[];
+  /** Climbed since the start. */
+  ascentsM: number[];
+}
+
+export interface ListedRoute {
   id: string;
   name: string;
   distanceM: number;
+  /** Null on a route without altitudes. */
+  ascentM: number | null;
   importedAt: string;
+  /** A few dozen points, for a thumbnail. */
+  outline: Lines;
+}
+
+export interface PlannedRoute extends ListedRoute {
   lines: Lines<RoutePoint>;
   waypoints: Waypoint[];
+  /** In order. An out-and-back visits a waypoint twice, and none visits one far from the road. */
+  visits: WaypointVisit[];
+  profile: RouteProfile | null;
+  climbs: Climb[];
 }
 
 /** Where the rider is on the active route. */

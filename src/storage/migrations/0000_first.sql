@@ -42,4 +42,17 @@ CREATE TABLE `rides` (
 	`plannedRouteId` text
 );
 --> statement-breakpoint
-CREATE INDEX `rides_by_start` ON `rides` (`state`,`startedAt`);
+CREATE INDEX `rides_by_start` ON `rides` (`state`,`startedAt`);--> statement-breakpoint
+CREATE TABLE `routes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`distanceM` real NOT NULL,
+	`ascentM` real,
+	`importedAt` text NOT NULL,
+	`outline` text NOT NULL,
+	`climbs` text NOT NULL,
+	`waypoints` text NOT NULL,
+	`visits` text NOT NULL,
+	`profile` text,
+	`lines` text NOT NULL
+);
