@@ -75,7 +75,7 @@ const config: ExpoConfig = {
           'Bike Computer reads your heart-rate strap, speed and cadence sensors and power meter.',
       },
     ],
-    'expo-widgets',
+    ['expo-widgets', { bundleIdentifier: `${appId}.widgets`, groupIdentifier: `group.${appId}` }],
     '@bacons/apple-targets',
   ],
 };
