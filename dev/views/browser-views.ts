@@ -1,3 +1,10 @@
+import { lazy } from 'react';
 import type { ViewPlatform } from '@/features/view-platform';
+import { capturePng } from '@/platform/views/capture';
+import { streetMapSource } from '@/platform/views/street-map';
 
-export const browserViews: ViewPlatform = {};
+export const browserViews: ViewPlatform = {
+  MapCanvas: lazy(() => import('./map-canvas')),
+  streetMap: streetMapSource((url) => workbench.phone.world.fetch(url)),
+  capturePng,
+};

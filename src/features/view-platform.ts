@@ -1,6 +1,20 @@
-import { createContext } from 'react';
+import { createContext, use, type ComponentType } from 'react';
+import type { View } from 'react-native';
+import type { MapScene } from './map/scene';
+import type { StreetMapSource } from './map/street-map';
 
 /** What only screens need from the phone: the map, and pictures of views. */
-export type ViewPlatform = object;
+export interface ViewPlatform {
+  /** Fills its parent and takes no gestures. It suspends while the map library loads. */
+  MapCanvas: ComponentType<MapScene>;
+  streetMap: StreetMapSource;
+  capturePng(view: View): Promise<Uint8Array>;
+}
 
 export const ViewPlatformContext = createContext<ViewPlatform | null>(null);
+
+export function useViewPlatform(): ViewPlatform {
+  const views = use(ViewPlatformContext);
+  if (!views) throw new Error('useViewPlatform needs a ViewPlatformContext above it.');
+  return views;
+}

@@ -1,3 +1,10 @@
+import { lazy } from 'react';
 import type { ViewPlatform } from '@/features/view-platform';
+import { capturePng } from './capture';
+import { streetMapSource } from './street-map';
 
-export const nativeViews: ViewPlatform = {};
+export const nativeViews: ViewPlatform = {
+  MapCanvas: lazy(() => import('./map-canvas')),
+  streetMap: streetMapSource((url) => fetch(url)),
+  capturePng,
+};
