@@ -1,17 +1,16 @@
 import FileChartLine from 'lucide-react-native/icons/file-chart-line';
 import FileCode from 'lucide-react-native/icons/file-code';
-import { ActivityIndicator } from 'react-native';
 import type { Ride } from '@/core/ride/ride';
 import { Row } from '@/ui/list';
-import { useTheme } from '@/ui/theme';
+import { Spinner } from '@/ui/spinner';
 import { useAction } from '../notices/use-action';
 import { ProBadge } from '../pro/pro-badge';
 import { useServices } from '../use-services';
 import type { RideFormat } from './service';
 
 const ROWS = {
-  gpx: { icon: FileCode, title: 'Export GPX', detail: 'For maps and planners' },
-  fit: { icon: FileChartLine, title: 'Export FIT', detail: 'For training apps' },
+  gpx: { icon: FileCode, title: 'Export GPX', detail: 'For maps and planners.' },
+  fit: { icon: FileChartLine, title: 'Export FIT', detail: 'For training apps.' },
 };
 
 export function ExportRows({ ride }: { ride: Ride }) {
@@ -25,17 +24,12 @@ export function ExportRows({ ride }: { ride: Ride }) {
 
 function ExportRow({ rideId, format }: { rideId: string; format: RideFormat }) {
   const { exports, pro } = useServices();
-  const { colors } = useTheme();
   const { run, busy } = useAction('Could not export the ride', async () => {
     if (await pro.gate('export')) await exports.shareRide(rideId, format);
   });
   return (
     <Row {...ROWS[format]} disabled={busy} onPress={run}>
-      {busy ? (
-        <ActivityIndicator aria-hidden color={colors.accent} />
-      ) : (
-        <ProBadge feature="export" />
-      )}
+      {busy ? <Spinner /> : <ProBadge feature="export" />}
     </Row>
   );
 }

@@ -56,3 +56,14 @@ CREATE TABLE `routes` (
 	`profile` text,
 	`lines` text NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `uploads` (
+	`rideId` text PRIMARY KEY NOT NULL,
+	`uploadId` text,
+	`failedTries` integer DEFAULT 0 NOT NULL,
+	`polls` integer DEFAULT 0 NOT NULL,
+	`waitFromMs` integer DEFAULT 0 NOT NULL,
+	`waitMs` integer DEFAULT 0 NOT NULL,
+	`reason` text,
+	FOREIGN KEY (`rideId`) REFERENCES `rides`(`id`) ON UPDATE no action ON DELETE cascade
+);
