@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+import type { RideResult } from '@/core/ride/ride';
+import { HR_ZONE_STARTS_PERCENT, POWER_ZONE_STARTS_PERCENT } from '@/core/ride/zones';
+import { formatDuration } from '@/core/units';
+import { Block } from '@/ui/list';
+import { Text } from '@/ui/text';
+import { font, radius, space, useTheme } from '@/ui/theme';
+
+export function HeartRateZones({ result }: { result: RideResult }) {
+  const ranges = zoneRanges(HR_ZONE_STARTS_PERCENT, result.settings.hrMax);
+  return <ZoneTimes timesS={result.hrZoneTimesS} ranges={ranges} unit="bpm" />;
+}
+
+export function PowerZones({ result }: { result: RideResult }) {
+  const ranges = zoneRanges(POWER_ZONE_STARTS_PERCENT, result.settings.thresholdPowerW);
+  return <ZoneTimes timesS={result.powerZoneTimesS} ranges={ranges} unit="W" />;
+}
+
+function zoneRanges(startsPercent: number[], full: number): string[] {
+  const starts = startsPercent.map((percent) => Math.ceil((percent * full) / 100));
+  return [
+    `< ${starts[0]}`,
+    ...starts.map((start, index) => {
+      const next = starts[index + 1];
+      return next === undefined ? `${start}+` : `${start}–${next - 1}`;
+    }),
+  ];
+}
+
+function ZoneTimes({ timesS, ranges, unit }: { timesS: number[]; ranges: string[]; unit: string }) {
+  const { effort, colors } = useTheme();
+  const totalS = timesS.reduce((sum, timeS) => sum + timeS, 0);
+  if (totalS === 0) return null;
+  return (
+    <Block>
+      <Text role="heading" aria-level={3} variant="label" color="muted">
+        Time in zones
+      </Text>
+      {timesS.map((timeS, index) => {
+        const percent = Math.round((100 * timeS) / totalS);
+        const time = formatDuration(timeS);
+        return (
+          <View
+            key={index}
+            accessible
+            role="group"
+            aria-label={`Zone ${index + 1}, ${ranges[index]} ${unit}: ${time}, ${percent}%`}
+            style={styles.zone}
+          >
+            <Text variant="caption" style={[styles.name, { color: effort[index] }]}>
+              Z{index + 1}
+            </Text>
+            <Text variant="caption" color="muted" style={styles.range}>
+              {ranges[index]}
+            </Text>
+            <View style={[styles.track, { backgroundColor: colors.fill }]}>
+              <View
+                style={[styles.bar, { width: `${percent}%`, backgroundColor: effort[index] }]}
+              />
+            </View>
+            <Text variant="figure" style={styles.time}>
+              {time}
+            </Text>
+            <Text variant="caption" color="muted" style={styles.percent}>
+              {percent}%
+            </Text>
+          </View>
+        );
+      })}
+    </Block>
+  );
+}
+
+const styles = StyleSheet.create({
+  zone: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  name: { minWidth: 18, fontFamily: font.strong },
+  range: { minWidth: 56 },
+  track: { flex: 1, borderRadius: radius.round, overflow: 'hidden' },
+  bar: { height: 8, borderRadius: radius.round },
+  time: { minWidth: 52, fontSize: 16, textAlign: 'right' },
+  percent: { minWidth: 32, textAlign: 'right' },
+});
