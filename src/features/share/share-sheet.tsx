@@ -68,7 +68,7 @@ export function ShareSheet({ finished, onClose }: { finished: FinishedRide; onCl
           Hides {withUnit(formatHeight(HIDDEN_RADIUS_M, units))} around your start and finish.
         </Text>
       )}
-      <Segmented label="Look" options={LOOKS} value={look} onChange={setLook} />
+      <Segmented label="Look" options={LOOKS} value={look} onChange={(chosen) => setLook(chosen)} />
       {share.error && (
         <Banner tone="danger" title="Could not share the picture" detail={share.error.message} />
       )}
