@@ -13,7 +13,7 @@ export const DEFAULT_PAGES: Record<PageDevice, PageContent[]> = {
       id: 'main',
       name: 'Main',
       kind: 'fields',
-      slots: slotsOf('ride', 'speed', 'distance', 'time', 'avgSpeed', 'ascent'),
+      slots: slotsOf('ride', 'speed', 'time', 'distance', 'avgSpeed', 'ascent', 'maxSpeed'),
     },
     { id: 'map', name: 'Map', kind: 'map', slots: [] },
     {

@@ -151,12 +151,13 @@ export const activityRings: Format<ActivityRings> = {
   widest: '000',
   show(rings) {
     if (!rings) return { text: NO_VALUE, unit: '' };
-    const percents = ringShares(rings).map((share) => Math.floor(share * 100));
-    return { text: percents.join('/'), unit: '%', rings };
+    return { text: ringPercents(rings).join('/'), unit: '%', rings };
   },
 };
 
-/** How much of each goal is done, outermost ring first. 1 closes a ring. */
-export function ringShares({ moveKcal, exerciseMin, standHours }: ActivityRings): number[] {
-  return [moveKcal, exerciseMin, standHours].map(({ value, goal }) => (goal ? value / goal : 0));
+/** How much of each goal is done, outermost ring first. */
+export function ringPercents({ moveKcal, exerciseMin, standHours }: ActivityRings): number[] {
+  return [moveKcal, exerciseMin, standHours].map(({ value, goal }) =>
+    goal ? Math.floor((value * 100) / goal) : 0,
+  );
 }

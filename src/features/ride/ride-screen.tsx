@@ -1,5 +1,40 @@
-import { Screen } from '@/ui/screen';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '@/ui/theme';
+import { useAtomInView } from '../use-atom-in-view';
+import { useInView } from '../use-in-view';
+import { useServices } from '../use-services';
+import { FinishSheet } from './finish-sheet';
+import { RideAlerts } from './ride-alerts';
+import { RideControls } from './ride-controls';
+import { RidePages } from './ride-pages';
 
 export function RideScreen() {
-  return <Screen title="Ride">{null}</Screen>;
+  const { recorder, permissions } = useServices();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const inView = useInView();
+  const state = useAtomInView(recorder.stateAtom, inView);
+  const hasLocation = useAtomInView(permissions.location.statusAtom, inView) === 'granted';
+
+  const showsGps = inView && hasLocation;
+  useEffect(() => (showsGps ? recorder.previewGps() : undefined), [showsGps, recorder]);
+
+  return (
+    <View
+      role="main"
+      style={[styles.screen, { backgroundColor: colors.instrument, paddingTop: insets.top }]}
+    >
+      <RidePages
+        inView={inView}
+        paused={state === 'paused'}
+        alerts={<RideAlerts inView={inView} hasLocation={hasLocation} />}
+      />
+      <RideControls state={state} canStart={hasLocation} />
+      {state === 'finishing' && <FinishSheet />}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

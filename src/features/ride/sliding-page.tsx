@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { pagesBetween, type Paging } from './use-paging';
+
+interface Props {
+  paging: Paging;
+  index: number;
+  name: string;
+  width: number;
+  /** A page shows when it is the current one, or next to it during a turn. */
+  children(showing: boolean): ReactNode;
+}
+
+export function SlidingPage({ paging, index, name, width, children }: Props) {
+  const { position, count, turning } = paging;
+  const pagesAway = Math.abs(pagesBetween(paging.index, index, count));
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: pagesBetween(position.get(), index, count) * width }],
+  }));
+  // Pages stay laid out, so the map need not load again. `inert` keeps a keyboard out of them.
+  const reach = { 'aria-hidden': pagesAway > 0, inert: pagesAway > 0 };
+  return (
+    <Animated.View
+      role="region"
+      aria-label={`${name} page`}
+      {...reach}
+      style={[StyleSheet.absoluteFill, slide]}
+    >
+      {children(pagesAway <= (turning ? 1 : 0))}
+    </Animated.View>
+  );
+}
