@@ -14,7 +14,7 @@ export interface Cell extends Size {
   valueSize: number;
 }
 
-type Row = [cells: 1 | 2, heightShare: number];
+type Row = [cells: number, heightShare: number];
 
 /** The rows for 1 to 8 slots. */
 // prettier-ignore
@@ -53,8 +53,11 @@ export function valueSizeIn(cell: Cell, text: string): number {
 }
 
 /** Cells side by side share a size of figures, and none is larger than the first slot's. */
-export function layOutPage(slots: readonly DataSlot[], page: Size): Cell[] {
-  const rows = LAYOUTS[slots.length - 1] ?? [];
+export function layOutPage(
+  slots: readonly DataSlot[],
+  page: Size,
+  rows = LAYOUTS[slots.length - 1] ?? [],
+): Cell[] {
   const shares = rows.reduce((sum, [, share]) => sum + share, 0);
   const padding = page.width < 360 ? 8 : 12;
   const cells: Cell[] = [];
