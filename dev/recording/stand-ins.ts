@@ -1,11 +1,99 @@
-import type { RecordingPlatform } from '@/features/recording/platform';
+import type { BarometerMeasurement } from 'expo-sensors';
+import type { Cancel } from '@/core/clock';
+import type { PhoneOs } from '@/platform/recording/gps';
+import { createRecordingPlatform } from '@/platform/recording/recording-platform';
+import { createKnob } from '../memory';
 import type { World } from '../world';
+import { createLocationStandIn } from './location';
+import { createNotificationsStandIn } from './notifications';
+import { createPermissionStandIn } from './permissions';
+import { createRider } from './rider';
 
-export function createRecordingStandIns(_: World) {
-  const granted = async () => 'granted' as const;
-  const source = { check: granted, request: granted };
-  const platform: RecordingPlatform = {
-    permissionSources: { location: source, motion: source, notifications: source },
+const ACCURACY_M = { good: 4, weak: 45, coarse: 65, approximate: 3000 };
+
+/** In the standard atmosphere. */
+export const pressureAtHpa = (altM: number) => 1013.25 * (1 - altM / 44_330.8) ** 5.25588;
+
+export function createRecordingStandIns(world: World) {
+  const os = world.remember<PhoneOs>('gps.os', 'ios').get();
+  const permissions = {
+    location: createPermissionStandIn(world, 'location'),
+    motion: createPermissionStandIn(world, 'motion'),
+    notifications: createPermissionStandIn(world, 'notifications'),
   };
-  return { platform };
+  const location = createLocationStandIn(world, os, permissions.location);
+  const notifications = createNotificationsStandIn(world);
+  const rider = createRider(world);
+  const gpsSignal = world.remember<'good' | 'weak' | 'lost'>('gps.signal', 'good');
+  const barometerWorks = world.remember('barometer.works', true);
+  /** While true the rider gives no fixes or pressures, because a trace or a test does. */
+  const scripted = createKnob(false);
+  const barometerListener = createKnob<((measurement: BarometerMeasurement) => void) | null>(null);
+  const screenKeptAwake = createKnob(false);
+
+  function deliverPressure(pressure: number) {
+    if (!barometerWorks.get()) return;
+    barometerListener.get()?.({ pressure, timestamp: world.clock.steadyMs() / 1000 });
+  }
+
+  function measure() {
+    const power = location.power.get();
+    if (power === 'precise') rider.rideOneSecond();
+    const place = rider.place();
+    deliverPressure(pressureAtHpa(place.altM));
+
+    const signal = gpsSignal.get();
+    if (signal === 'lost') return;
+    const isApproximate = permissions.location.status.get() === 'limited';
+    const hAccM = ACCURACY_M[isApproximate ? 'approximate' : power === 'coarse' ? power : signal];
+    const { speedMps } = rider.progress.get();
+    location.deliver([location.describe({ ...place, speedMps, hAccM, vAccM: hAccM * 1.5 })]);
+  }
+
+  let cancelTick: Cancel | undefined;
+  function tickWhileOn() {
+    cancelTick?.();
+    if (location.power.get() !== 'precise') rider.stand();
+    if (location.power.get() === 'off' || scripted.get()) return;
+    cancelTick = world.clock.after(1000, () => {
+      tickWhileOn();
+      measure();
+    });
+  }
+  tickWhileOn();
+  location.power.subscribe(tickWhileOn);
+  scripted.subscribe(tickWhileOn);
+
+  const platform = createRecordingPlatform({
+    os,
+    ...location.libraries,
+    notifications: { ...notifications.library, ...permissions.notifications.calls },
+    pedometer: permissions.motion.calls,
+    barometer: {
+      ...permissions.motion.calls,
+      setUpdateInterval: () => undefined,
+      addListener(listener) {
+        barometerListener.set(listener);
+        return { remove: () => barometerListener.set(null) };
+      },
+    },
+    keepAwake: {
+      activateKeepAwakeAsync: async () => screenKeptAwake.set(true),
+      deactivateKeepAwake: async () => screenKeptAwake.set(false),
+    },
+  });
+
+  return {
+    platform,
+    permissions,
+    location,
+    notifications,
+    rider,
+    gpsSignal,
+    barometerWorks,
+    barometerListener,
+    scripted,
+    screenKeptAwake,
+    deliverPressure,
+  };
 }

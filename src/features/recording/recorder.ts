@@ -17,6 +17,17 @@ export interface GpsState {
   position: Position | null;
 }
 
+export interface Warning {
+  title: string;
+  detail: string;
+}
+
+/** The track so far. A piece in `done` never changes; `tail` is the short, growing end. */
+export interface Trace {
+  done: Lines;
+  tail: readonly Position[];
+}
+
 /** What a sensor measured just now. */
 export interface SensorReading {
   hr?: number;
@@ -37,13 +48,13 @@ export interface TimedHeartRate {
 export interface Recorder {
   stateAtom: Atom<RecorderState>;
   rideAtom: Atom<RideIdentity | null>;
+  plannedRouteIdAtom: Atom<string | null>;
   /** Changes about once a second. Null while idle, and until a recovered ride is replayed. */
   liveAtom: Atom<LiveRide | null>;
   gpsAtom: Atom<GpsState>;
   /** What the rider must know about the recording: recovered, disk full, fixes staying away. */
-  warningAtom: Atom<{ title: string; detail: string } | null>;
-  /** The track so far. A piece in `done` never changes; `tail` is the short, growing end. */
-  traceAtom: Atom<{ done: Lines; tail: readonly Position[] }>;
+  warningAtom: Atom<Warning | null>;
+  traceAtom: Atom<Trace>;
   /** `split` carries the finished segment. A replay emits nothing. */
   events: Emitter<{ split: SegmentTotals }>;
 
@@ -52,9 +63,10 @@ export interface Recorder {
   pause(): Promise<void>;
   resume(): Promise<void>;
   lap(): Promise<void>;
-  /** Enters `finishing`, which ends in `finish`, `discard` or `cancelFinish`. */
+  /** Enters `finishing`, which ends in `finish`, `discard` or `cancelFinish`. The ride runs on. */
   askToFinish(): Promise<void>;
   cancelFinish(): Promise<void>;
+  /** Resolves once the ride is in the library. If it cannot be stored, the ride runs on. */
   finish(): Promise<void>;
   discard(): Promise<void>;
   setPlannedRoute(routeId: string | null): Promise<void>;
@@ -71,4 +83,6 @@ export interface Recorder {
   importLog(ride: RideIdentity, entries: LogEntry[]): Promise<void>;
   /** Runs `work` in the transaction that stores a new finished ride, so no kill falls between. */
   withEachFinishedRide(work: (db: Queries, rideId: string) => Promise<void>): void;
+  /** Completes any finish that a kill cut short. Called once, after every `withEachFinishedRide`. */
+  saveEndedRides(): void;
 }

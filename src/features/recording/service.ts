@@ -1,36 +1,129 @@
-import { atom } from 'jotai/vanilla';
 import mitt from 'mitt';
+import { createSerialQueue } from '@/core/serial-queue';
+import { isUnusedRideId, removeRide, updateRide } from '@/storage/rides/recordings';
 import type { Basics } from '../basics';
-import type { RideLibrary } from '../rides/ride-library';
-import { unbuilt } from '../unbuilt';
-import type { RecordingPlatform } from './platform';
-import type { GpsState, Recorder, RecorderState } from './recorder';
+import { createCurrentRide, type CurrentRideDeps } from './current-ride';
+import { controlGps, type GpsDeps } from './gps-control';
+import { storeImportedLog, storeLateHeartRate } from './late-data';
+import type { Recorder, RecorderState } from './recorder';
+import { createRecorderAtoms } from './recorder-atoms';
+import { controlRideHardware, type HardwareDeps } from './ride-hardware';
+import type { RunningRide } from './running-ride';
+import { createSummaries, type SummariesDeps } from './summaries';
+import { createWarningAtom } from './warnings';
 
-export async function createRecorder(
-  _: Basics & RecordingPlatform & { rides: RideLibrary },
-): Promise<Recorder> {
+type Deps = Pick<Basics, 'newId' | 'notices'> &
+  CurrentRideDeps &
+  GpsDeps &
+  HardwareDeps &
+  SummariesDeps;
+
+export async function createRecorder(deps: Deps): Promise<Recorder> {
+  const { store, database, appActiveAtom, permissions } = deps;
+  const atoms = createRecorderAtoms();
+  const events: Recorder['events'] = mitt();
+  const summaries = createSummaries(deps);
+  const current = createCurrentRide(deps, atoms, events);
+  /** Opening and closing a ride take turns. Other commands act the moment they are given. */
+  const enqueue = createSerialQueue();
+
+  await current.recover();
+  const gps = controlGps(deps, atoms, (fixes) => current.get()?.addFixes(fixes));
+  controlRideHardware(deps, atoms, (pressureHpa) => current.get()?.addReading({ pressureHpa }));
+
+  const command =
+    (states: RecorderState[], act: (ride: RunningRide) => Promise<void> | void) => async () => {
+      const ride = current.get();
+      if (ride && states.includes(store.get(atoms.shown.stateAtom))) await act(ride);
+    };
+
+  function setPaused(ride: RunningRide, isPaused: boolean) {
+    const committed = ride.press(isPaused ? 'pause' : 'resume');
+    current.update({ activity: isPaused ? 'paused' : 'recording', wasCutOff: false });
+    return committed;
+  }
+
+  const finish = (ride: RunningRide | null, endMs?: number) =>
+    enqueue(async () => {
+      if (!ride || ride !== current.get()) return;
+      await ride.end(endMs);
+      current.update({ activity: 'ended' });
+      await summaries.settle(ride.rideId).finally(current.close);
+    });
+
+  const discard = (ride: RunningRide | null) =>
+    enqueue(async () => {
+      if (!ride || ride !== current.get()) return;
+      await ride.journal.closeWith((db) => removeRide(db, ride.rideId));
+      current.close();
+    });
+
+  const runningAs = (rideId: string) => (current.get()?.rideId === rideId ? current.get() : null);
+
+  /** Late data needs its ride in the database, and not only in memory. */
+  const storeRunning = (rideId: string) =>
+    enqueue(async () => runningAs(rideId)?.journal.commitWith());
+
   return {
-    stateAtom: atom<RecorderState>('idle'),
-    rideAtom: atom(null),
-    liveAtom: atom(null),
-    gpsAtom: atom<GpsState>({ signal: 'off', position: null }),
-    warningAtom: atom(null),
-    traceAtom: atom({ done: [], tail: [] }),
-    events: mitt(),
-    start: unbuilt,
-    pause: unbuilt,
-    resume: unbuilt,
-    lap: unbuilt,
-    askToFinish: unbuilt,
-    cancelFinish: unbuilt,
-    finish: unbuilt,
-    discard: unbuilt,
-    setPlannedRoute: unbuilt,
-    previewGps: () => () => undefined,
-    rideTimeMs: () => null,
-    addReading: unbuilt,
-    addLateHeartRate: unbuilt,
-    importLog: unbuilt,
-    withEachFinishedRide: () => undefined,
+    ...atoms.shown,
+    events,
+    gpsAtom: gps.gpsAtom,
+    warningAtom: createWarningAtom(atoms, gps.troubleAtom, permissions.location.statusAtom),
+
+    start: (rideId) =>
+      enqueue(async () => {
+        if (current.get()) return;
+        if (rideId && !(await database.read((db) => isUnusedRideId(db, rideId)))) return;
+        await current.start(rideId ?? deps.newId());
+      }),
+    pause: command(['recording'], (ride) => setPaused(ride, true)),
+    resume: command(['paused'], (ride) => setPaused(ride, false)),
+    lap: command(['recording', 'paused'], (ride) => ride.press('lap')),
+    askToFinish: command(['recording', 'paused'], () => current.update({ isFinishing: true })),
+    cancelFinish: command(['finishing'], () => current.update({ isFinishing: false })),
+    finish: () => finish(current.get()),
+    discard: () => discard(current.get()),
+
+    async setPlannedRoute(plannedRouteId) {
+      const ride = current.get();
+      if (!ride || store.get(atoms.activityAtom) === 'ended') return;
+      ride.journal.change((db) => updateRide(db, ride.rideId, { plannedRouteId }));
+      current.update({ plannedRouteId });
+      await ride.journal.commit();
+    },
+
+    previewGps: gps.preview,
+    rideTimeMs: () => current.get()?.nowMs() ?? null,
+    addReading: (source, { hr, ...reading }) =>
+      current
+        .get()
+        ?.addReading(source === 'watch' ? { ...reading, watchHr: hr } : { ...reading, hr }),
+
+    async addLateHeartRate(rideId, readings) {
+      if (readings.length === 0) return;
+      await storeRunning(rideId);
+      await storeLateHeartRate(deps, rideId, readings);
+      void runningAs(rideId)?.journal.replay();
+      await summaries.settle(rideId);
+    },
+
+    async importLog(ride, entries) {
+      await storeRunning(ride.id);
+      await storeImportedLog(deps, ride, entries);
+      const last = entries.at(-1);
+      if (last?.kind === 'finish') await finish(runningAs(ride.id), Math.round(last.tMs));
+      else void runningAs(ride.id)?.journal.replay();
+      await summaries.settle(ride.id);
+    },
+
+    withEachFinishedRide: summaries.withEachFinishedRide,
+
+    saveEndedRides() {
+      const save = () =>
+        void summaries.settleAll().catch(deps.notices.failure('A ride is waiting to be saved'));
+      save();
+      // The rider may have been away freeing storage.
+      store.sub(appActiveAtom, () => store.get(appActiveAtom) && save());
+    },
   };
 }

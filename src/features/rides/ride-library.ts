@@ -1,8 +1,9 @@
 import mitt, { type Emitter } from 'mitt';
 import type { Lines } from '@/core/geo/position';
 import type { FinishedRide, Ride, TrackPoint } from '@/core/ride/ride';
+import * as finished from '@/storage/rides/finished-rides';
+import { removeRide, updateRide } from '@/storage/rides/recordings';
 import type { Basics } from '../basics';
-import { unbuilt } from '../unbuilt';
 
 export interface ListedRide extends Ride {
   /** A few dozen points, for a thumbnail. */
@@ -35,14 +36,31 @@ export interface RideLibrary {
   events: Emitter<{ added: string; changed: string; removed: string }>;
 }
 
-export function createRideLibrary(_: Basics): RideLibrary {
+export function createRideLibrary({
+  database,
+  clock,
+}: Pick<Basics, 'database' | 'clock'>): RideLibrary {
+  const events: RideLibrary['events'] = mitt();
   return {
-    list: unbuilt,
-    totalsSince: unbuilt,
-    get: unbuilt,
-    track: unbuilt,
-    update: unbuilt,
-    remove: unbuilt,
-    events: mitt(),
+    events,
+    list: ({ limit, after }) => database.read((db) => finished.listRides(db, limit, after)),
+    totalsSince: (localDate) => database.read((db) => finished.sumRidesSince(db, localDate)),
+    get: (rideId) => database.read((db) => finished.readFinishedRide(db, rideId)),
+    async *track(rideId) {
+      for (let position = 0; ; position++) {
+        const points = await database.read((db) => finished.readTrackChunk(db, rideId, position));
+        if (!points) return;
+        yield points;
+        await clock.breathe();
+      }
+    },
+    async update(rideId, change) {
+      await database.write((db) => updateRide(db, rideId, change));
+      events.emit('changed', rideId);
+    },
+    async remove(rideId) {
+      await database.write((db) => removeRide(db, rideId));
+      events.emit('removed', rideId);
+    },
   };
 }

@@ -1,0 +1,99 @@
+import type { Cancel } from '@/core/clock';
+import type { Queries } from '@/storage/database';
+import { insertRide, listRecordings, updateRide } from '@/storage/rides/recordings';
+import { appendToLog, readLastLiveMs } from '@/storage/rides/ride-log';
+import type { Basics } from '../basics';
+import type { Recorder } from './recorder';
+import type { RecorderAtoms, RideStatus } from './recorder-atoms';
+import { createRideJournal } from './ride-journal';
+import { defaultRideName } from './ride-name';
+import { logSettingsChanges, type RideSettingsDeps } from './ride-settings';
+import { runRide, type RunningRide } from './running-ride';
+
+export type CurrentRideDeps = Pick<Basics, 'database' | 'clock' | 'appActiveAtom'> &
+  RideSettingsDeps;
+
+/** The place of the one ride that runs: it opens as new or recovered, and shows in the atoms. */
+export function createCurrentRide(
+  deps: CurrentRideDeps,
+  { statusAtom, viewAtom, storageFailureAtom }: RecorderAtoms,
+  events: Recorder['events'],
+) {
+  const { store, clock, database } = deps;
+  let ride: RunningRide | null = null;
+  let stopLoggingSettings: Cancel | undefined;
+
+  function openJournal(rideId: string, storedUntilMs: number | null) {
+    // A replay or a commit can outlast its ride.
+    const isCurrent = () => ride?.rideId === rideId;
+    return createRideJournal(deps, rideId, storedUntilMs, {
+      onView: (view) => isCurrent() && store.set(viewAtom, view),
+      onSplit: (finished) => isCurrent() && events.emit('split', finished),
+      onStorage: (failure) => isCurrent() && store.set(storageFailureAtom, failure),
+    });
+  }
+
+  function start(rideId: string) {
+    const now = new Date(clock.nowMs());
+    const utcOffsetMin = 0 - now.getTimezoneOffset();
+    const identity = { id: rideId, startedAt: now.toISOString(), utcOffsetMin };
+    const name = defaultRideName(identity);
+    const journal = openJournal(rideId, null);
+    journal.change((db) => insertRide(db, { ...identity, name, state: 'recording' }, 'running'));
+
+    ride = runRide(deps, journal, { rideId, zeroAtMs: now.getTime(), startMs: 0, isPaused: false });
+    stopLoggingSettings = logSettingsChanges(deps, ride, false);
+    store.set(statusAtom, {
+      identity,
+      plannedRouteId: null,
+      activity: 'recording',
+      isFinishing: false,
+      wasCutOff: false,
+    });
+    return journal.commit();
+  }
+
+  /** Brings back, paused, the ride that a kill left running. Its totals follow from a replay. */
+  async function recover() {
+    const [recording] = await database.read((db) => listRecordings(db, 'running'));
+    if (!recording) return;
+    const { rideId, zeroAtMs, startedAt, utcOffsetMin, plannedRouteId } = recording;
+    const lastMs = await database.read((db) => readLastLiveMs(db, rideId));
+    const journal = openJournal(rideId, lastMs);
+    const wasCutOff = recording.state === 'recording';
+    if (wasCutOff) journal.change((db) => storePause(db, rideId, lastMs));
+
+    const startMs = Math.max(lastMs + 1, clock.nowMs() - zeroAtMs);
+    ride = runRide(deps, journal, { rideId, zeroAtMs, startMs, isPaused: true });
+    stopLoggingSettings = logSettingsChanges(deps, ride, recording.autoSegmentsUnlocked);
+    store.set(statusAtom, {
+      identity: { id: rideId, startedAt, utcOffsetMin },
+      plannedRouteId,
+      activity: 'paused',
+      isFinishing: false,
+      wasCutOff,
+    });
+    void journal.replay();
+  }
+
+  return {
+    start,
+    recover,
+    get: () => ride,
+    update: (change: Partial<RideStatus>) =>
+      store.set(statusAtom, (status) => status && { ...status, ...change }),
+    close() {
+      ride?.stop();
+      stopLoggingSettings?.();
+      ride = null;
+      store.set(statusAtom, null);
+      store.set(viewAtom, null);
+      store.set(storageFailureAtom, null);
+    },
+  };
+}
+
+async function storePause(db: Queries, rideId: string, tMs: number) {
+  await appendToLog(db, rideId, 'live', [{ kind: 'pause', tMs }]);
+  await updateRide(db, rideId, { state: 'paused' });
+}

@@ -1,0 +1,91 @@
+import type { ButtonEvent, LogEntry, Sample } from '@/core/ride/log';
+import type { LogSource } from '@/storage/rides/ride-log';
+import { SAMPLE_INTERVAL_MS } from './sampler';
+
+// The watch is on the rider and the phone may lie at home, so a short gap does not switch back.
+const IMPORTED_FIXES_LEAD_MS = 300_000;
+// One press can be logged on both sides.
+const SAME_LAP_MS = 2000;
+
+/**
+ * Makes one log of entries from several sources, given in time order. Live entries alone pass
+ * unchanged. Until `importedUntilMs`, the imported log says where the rider was and when they paused.
+ */
+export function createLogMerger(importedUntilMs: number, emit: (entry: LogEntry) => void) {
+  let held: { sample: Sample; sources: LogSource[] } | null = null;
+  let lastImportedFixMs = -Infinity;
+  let lastLap = { tMs: -Infinity, source: 'live' };
+  let isPaused = false;
+  let isPhonePaused = false;
+
+  function flush() {
+    if (held) emit(held.sample);
+    held = null;
+  }
+
+  function emitEvent(entry: LogEntry) {
+    flush();
+    emit(entry);
+  }
+
+  function setPaused(paused: boolean, tMs: number) {
+    if (paused !== isPaused) emitEvent({ kind: paused ? 'pause' : 'resume', tMs });
+    isPaused = paused;
+  }
+
+  function addSample(source: LogSource, sample: Sample) {
+    if (sample.fix && source === 'imported') lastImportedFixMs = sample.tMs;
+    else if (source !== 'imported' && isWatchLeading(sample.tMs)) {
+      sample = { ...sample, fix: null, pressureHpa: null };
+    }
+    if (held && !held.sources.includes(source) && isSameSecond(held.sample, sample)) {
+      held.sample = source === 'imported' ? fill(sample, held.sample) : fill(held.sample, sample);
+      // A batch that was delivered again repeats a late fix.
+      if (source !== 'late') held.sources.push(source);
+    } else {
+      flush();
+      held = { sample, sources: source === 'late' ? [] : [source] };
+    }
+  }
+
+  const isWatchLeading = (tMs: number) =>
+    tMs <= importedUntilMs && tMs - lastImportedFixMs < IMPORTED_FIXES_LEAD_MS;
+
+  function addButton(source: LogSource, { kind, tMs }: ButtonEvent) {
+    if (kind === 'lap') {
+      if (source === lastLap.source || tMs - lastLap.tMs > SAME_LAP_MS) emitEvent({ kind, tMs });
+      lastLap = { tMs, source };
+    } else if (kind !== 'finish') {
+      if (source === 'live') isPhonePaused = kind === 'pause';
+      if (source === 'imported' || tMs > importedUntilMs) setPaused(kind === 'pause', tMs);
+    }
+  }
+
+  return {
+    flush,
+    add(source: LogSource, entry: LogEntry) {
+      if (entry.tMs > importedUntilMs) setPaused(isPhonePaused, importedUntilMs);
+      if (entry.kind === 'sample') addSample(source, entry);
+      else if (entry.kind === 'settings') emitEvent(entry);
+      else addButton(source, entry);
+    },
+  };
+}
+
+const isSameSecond = (first: Sample, next: Sample) =>
+  next.tMs - first.tMs <= SAMPLE_INTERVAL_MS / 2;
+
+function fill(sample: Sample, other: Sample): Sample {
+  const { tMs, fix } = sample.fix || !other.fix ? sample : other;
+  return {
+    kind: 'sample',
+    tMs,
+    fix,
+    pressureHpa: sample.pressureHpa ?? other.pressureHpa,
+    hr: sample.hr ?? other.hr,
+    cadenceRpm: sample.cadenceRpm ?? other.cadenceRpm,
+    powerW: sample.powerW ?? other.powerW,
+    wheelM: sample.wheelM ?? other.wheelM,
+    wheelSpeedMps: sample.wheelSpeedMps ?? other.wheelSpeedMps,
+  };
+}

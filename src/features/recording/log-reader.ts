@@ -1,0 +1,76 @@
+import type { LogEntry } from '@/core/ride/log';
+import { logFormat } from '@/storage/rides/formats';
+import { readRecording } from '@/storage/rides/recordings';
+import {
+  readLogChunks,
+  readNextLateHeartRates,
+  type LogChunk,
+  type LogSource,
+} from '@/storage/rides/ride-log';
+import type { Basics } from '../basics';
+import { createLogMerger } from './log-merger';
+import { ENTRIES_PER_SLICE } from './log-writer';
+
+type Deps = Pick<Basics, 'database' | 'clock'>;
+
+/**
+ * All that is stored of a ride before `beforeMs`, as one log in time order with no finish.
+ * It comes in slices, with a break for the screen after each.
+ */
+export async function* readLog(deps: Deps, rideId: string, beforeMs: number) {
+  const recording = await deps.database.read((db) => readRecording(db, rideId));
+  const lateHrAt = await readLateHeartRates(deps, rideId, beforeMs);
+  const slice: LogEntry[] = [];
+  const merger = createLogMerger(recording?.importedUntilMs ?? -1, (entry) => {
+    if (entry.kind === 'sample') entry.hr ??= lateHrAt(entry.tMs);
+    slice.push(entry);
+  });
+
+  const waiting: { source: LogSource; entry: LogEntry }[] = [];
+  function mergeBefore(tMs: number) {
+    const kept = waiting.findIndex(({ entry }) => entry.tMs >= tMs);
+    for (const { source, entry } of waiting.splice(0, kept < 0 ? waiting.length : kept)) {
+      merger.add(source, entry);
+    }
+  }
+
+  for await (const chunks of readChunkPages(deps, rideId)) {
+    for (const { firstMs, source, entries } of chunks) {
+      if (firstMs >= beforeMs) break;
+      // No later chunk starts before this one, so all that is earlier is complete.
+      mergeBefore(firstMs);
+      const overlaps = waiting.length > 0;
+      for (const entry of logFormat.unpack(entries)) waiting.push({ source, entry });
+      if (overlaps) waiting.sort((a, b) => a.entry.tMs - b.entry.tMs || rank(a) - rank(b));
+      if (slice.length >= ENTRIES_PER_SLICE / 2) {
+        yield slice.splice(0);
+        await deps.clock.breathe();
+      }
+    }
+  }
+  mergeBefore(beforeMs);
+  merger.flush();
+  yield slice;
+}
+
+// Had it been on time, a fix would stand before a button pressed at the same moment.
+const rank = ({ source }: { source: LogSource }) => (source === 'late' ? 0 : 1);
+
+async function* readChunkPages({ database }: Deps, rideId: string) {
+  const read = (after?: LogChunk) => database.read((db) => readLogChunks(db, rideId, after));
+  for (let page = await read(); page.length > 0; page = await read(page.at(-1))) yield page;
+}
+
+async function readLateHeartRates({ database, clock }: Deps, rideId: string, beforeMs: number) {
+  const secondOf = (tMs: number) => Math.round(tMs / 1000);
+  const read = (afterId: number) =>
+    database.read((db) => readNextLateHeartRates(db, rideId, afterId));
+
+  const bySecond = new Uint8Array(secondOf(beforeMs) + 1);
+  for (let row = await read(0); row; row = await read(row.id)) {
+    for (const { tMs, hr } of row.readings) bySecond[secondOf(tMs)] = hr ?? 0;
+    await clock.breathe();
+  }
+  // Uneven samples can step over a second.
+  return (tMs: number) => bySecond[secondOf(tMs)] || bySecond[secondOf(tMs) - 1] || null;
+}

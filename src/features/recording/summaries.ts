@@ -1,0 +1,102 @@
+import { createRideSummarizer } from '@/core/engine/summarizer';
+import { simplify } from '@/core/geo/simplify';
+import type { TrackPoint } from '@/core/ride/ride';
+import type { Queries } from '@/storage/database';
+import { writeResult, writeTrackChunks } from '@/storage/rides/finished-rides';
+import { trackFormat } from '@/storage/rides/formats';
+import {
+  listRecordings,
+  readRecording,
+  updateRecording,
+  type Recording,
+} from '@/storage/rides/recordings';
+import type { Basics } from '../basics';
+import type { RideLibrary } from '../rides/ride-library';
+import { readLog } from './log-reader';
+
+const POINTS_PER_CHUNK = 200;
+// A longer transaction would keep a running ride's commits waiting.
+const CHUNKS_PER_WRITE = 30;
+const OUTLINE_POINTS = 48;
+
+type FinishWork = (db: Queries, rideId: string) => Promise<void>;
+export type SummariesDeps = Pick<Basics, 'database' | 'clock'> & { rides: RideLibrary };
+export type Summaries = ReturnType<typeof createSummaries>;
+
+/** Turns ended logs into finished rides. Until its last transaction, an attempt changes nothing. */
+export function createSummaries(deps: SummariesDeps) {
+  const { database, clock, rides } = deps;
+  const finishWork: FinishWork[] = [];
+  const underWay = new Map<string, Promise<void>>();
+
+  /** Writes nothing, and gives false, if the ride has gone or gained data meanwhile. */
+  const writeIfCurrent = ({ rideId, revision }: Recording, work: (db: Queries) => Promise<void>) =>
+    database.write(async (db) => {
+      const isCurrent = (await readRecording(db, rideId))?.revision === revision;
+      if (isCurrent) await work(db);
+      return isCurrent;
+    });
+
+  async function summarize(recording: Recording) {
+    const { rideId, endMs } = recording;
+    const points: TrackPoint[] = [];
+    const chunks: Uint8Array[] = [];
+    let writtenCount = 0;
+    const packPoints = () => chunks.push(trackFormat.pack(points.splice(0)));
+    async function writeChunks(db: Queries) {
+      await writeTrackChunks(db, recording, writtenCount, chunks);
+      writtenCount += chunks.splice(0).length;
+    }
+
+    const summarizer = createRideSummarizer((point) => {
+      if (points.push(point) === POINTS_PER_CHUNK) packPoints();
+    });
+    for await (const slice of readLog(deps, rideId, endMs! + 1)) {
+      for (const entry of slice) summarizer.apply(entry);
+      if (chunks.length >= CHUNKS_PER_WRITE && !(await writeIfCurrent(recording, writeChunks)))
+        return;
+    }
+    summarizer.apply({ kind: 'finish', tMs: endMs! });
+    if (points.length > 0) packPoints();
+    await clock.breathe();
+    const result = summarizer.result();
+    await clock.breathe();
+    const outline = simplify(result.lines, OUTLINE_POINTS);
+    await clock.breathe();
+
+    const isNew = recording.state !== 'finished';
+    const isStored = await writeIfCurrent(recording, async (db) => {
+      await writeChunks(db);
+      await writeResult(db, recording, { ...result, outline });
+      await updateRecording(db, rideId, { stage: 'summarized' });
+      if (isNew) for (const work of finishWork) await work(db, rideId);
+    });
+    if (isStored) rides.events.emit(isNew ? 'added' : 'changed', rideId);
+  }
+
+  async function summarizeUntilCurrent(rideId: string) {
+    const read = () => database.read((db) => readRecording(db, rideId));
+    try {
+      for (let next = await read(); next?.stage === 'ended'; next = await read())
+        await summarize(next);
+    } finally {
+      underWay.delete(rideId);
+    }
+  }
+
+  /** Resolves once the library has all that is stored of the ride, if it has ended. */
+  function settle(rideId: string): Promise<void> {
+    if (!underWay.has(rideId)) underWay.set(rideId, summarizeUntilCurrent(rideId));
+    return underWay.get(rideId)!;
+  }
+
+  return {
+    settle,
+    /** Takes up what a kill or a full disk cut short. One ride's failure holds up no other. */
+    async settleAll() {
+      const ended = await database.read((db) => listRecordings(db, 'ended'));
+      await Promise.all(ended.map(({ rideId }) => settle(rideId)));
+    },
+    withEachFinishedRide: (work: FinishWork) => void finishWork.push(work),
+  };
+}

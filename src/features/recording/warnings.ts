@@ -1,0 +1,43 @@
+import { atom, type Atom } from 'jotai/vanilla';
+import type { PermissionStatus } from '../permissions/permission';
+import type { GpsTrouble } from './gps-control';
+import type { Warning } from './recorder';
+import type { RecorderAtoms } from './recorder-atoms';
+
+const CUT_OFF: Warning = {
+  title: 'Ride recovered',
+  detail: 'The app was closed while recording. Your ride is safe and paused. Resume to carry on.',
+};
+const NO_PERMISSION: Warning = {
+  title: 'Location is off for this app',
+  detail: 'The timer is running, but no route is recorded. Allow location in Settings.',
+};
+const NO_FIXES: Warning = {
+  title: 'No GPS signal',
+  detail: 'The timer is running. If you are under open sky, check that location is switched on.',
+};
+
+/** The gravest thing that is wrong with the running ride. */
+export function createWarningAtom(
+  { statusAtom, storageFailureAtom }: RecorderAtoms,
+  troubleAtom: Atom<GpsTrouble>,
+  permissionAtom: Atom<PermissionStatus>,
+): Atom<Warning | null> {
+  return atom((get) => {
+    const status = get(statusAtom);
+    if (!status) return null;
+    const failure = get(storageFailureAtom);
+    if (failure !== null) {
+      return {
+        title: 'The ride is not being saved',
+        detail: `It is kept in memory for now. Free up storage and leave the app running. Cause: ${failure}`,
+      };
+    }
+    if (status.wasCutOff) return CUT_OFF;
+    if (status.activity !== 'recording') return null;
+    if (get(permissionAtom) === 'denied') return NO_PERMISSION;
+    const trouble = get(troubleAtom);
+    if (trouble?.kind === 'refused') return { title: 'GPS could not start', detail: trouble.cause };
+    return trouble && NO_FIXES;
+  });
+}

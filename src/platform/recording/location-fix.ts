@@ -1,0 +1,35 @@
+import type { LocationObject } from 'expo-location';
+import type { StampedFix } from '@/features/recording/platform';
+import type { PhoneOs } from './gps';
+
+/**
+ * Gives null for an invalid fix. For "unknown", iOS reports a negative number and Android 0.
+ * Altitude comes above the ellipsoid, and is left out unless `seaLevelM` is there to convert it.
+ */
+export function toStampedFix(
+  { coords, timestamp }: LocationObject,
+  os: PhoneOs,
+  seaLevelM: ((lat: number, lon: number) => number) | null,
+): StampedFix | null {
+  const { latitude: lat, longitude: lon, altitude, speed } = coords;
+  const hAccM = positive(coords.accuracy);
+  const isOnEarth = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+  if (hAccM === null || !isOnEarth || !Number.isFinite(timestamp)) return null;
+
+  const hasAltitude = os === 'ios' ? (coords.altitudeAccuracy ?? 1) > 0 : altitude !== 0;
+  const altM =
+    altitude !== null && hasAltitude && seaLevelM ? altitude - seaLevelM(lat, lon) : null;
+  return {
+    stampMs: timestamp,
+    fix: {
+      lat,
+      lon,
+      altM,
+      speedMps: os === 'ios' && speed === 0 ? 0 : positive(speed),
+      hAccM,
+      vAccM: altM === null ? null : positive(coords.altitudeAccuracy),
+    },
+  };
+}
+
+const positive = (value: number | null) => (value !== null && value > 0 ? value : null);
