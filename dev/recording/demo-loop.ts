@@ -1,4 +1,4 @@
-import { HOME, offsetBy, type Place } from './course';
+import { createCourse, HOME, offsetBy, type Place } from './course';
 
 const POINT_COUNT = 1200;
 const RADIUS_M = 1500;
@@ -47,3 +47,7 @@ export const DEMO_LOOP: Place[] = Array.from({ length: POINT_COUNT + 1 }, (_, in
   const altM = HOME.altM + upM - start.upM;
   return { ...offsetBy(HOME, eastM - start.eastM, northM - start.northM), altM };
 });
+
+const course = createCourse(DEMO_LOOP);
+
+export const demoPlaceAt = (distanceM: number) => course.placeAt(distanceM % course.lengthM);

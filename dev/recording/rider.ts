@@ -1,13 +1,11 @@
 import { clamp } from '@/core/math';
 import type { World } from '../world';
 import { createCourse, HOME, offsetBy, type CoursePoint, type Place } from './course';
-import { DEMO_LOOP } from './demo-loop';
+import { demoPlaceAt } from './demo-loop';
 
 const STOP_EVERY_M = 2600;
 const STOP_S = 20;
 const ACCELERATION_MPS2 = 1.2;
-
-const demoCourse = createCourse(DEMO_LOOP);
 
 export type Rider = ReturnType<typeof createRider>;
 
@@ -29,7 +27,7 @@ export function createRider(world: World) {
   function placeAt(distanceM: number): Place {
     if (givenCourse) return givenCourse.placeAt(distanceM);
     if (road.get() === 'straight') return offsetBy(HOME, 0, distanceM);
-    return demoCourse.placeAt(distanceM % demoCourse.lengthM);
+    return demoPlaceAt(distanceM);
   }
 
   function gradePercent() {
@@ -75,8 +73,10 @@ export function createRider(world: World) {
       });
     },
 
-    stand() {
-      if (progress.get().speedMps > 0) progress.set({ ...progress.get(), speedMps: 0 });
+    /** The rider moves only while a ride records. */
+    setOff(isRiding: boolean) {
+      const wanted = pace.get();
+      progress.set({ ...progress.get(), speedMps: isRiding && wanted !== 'natural' ? wanted : 0 });
     },
   };
 }

@@ -38,7 +38,7 @@ export function createRecordingStandIns(world: World) {
 
   function measure() {
     const power = location.power.get();
-    if (power === 'precise') rider.rideOneSecond();
+
     const place = rider.place();
     deliverPressure(pressureAtHpa(place.altM));
 
@@ -51,18 +51,21 @@ export function createRecordingStandIns(world: World) {
   }
 
   let cancelTick: Cancel | undefined;
-  function tickWhileOn() {
-    cancelTick?.();
-    if (location.power.get() !== 'precise') rider.stand();
-    if (location.power.get() === 'off' || scripted.get()) return;
+  function tick() {
     cancelTick = world.clock.after(1000, () => {
-      tickWhileOn();
-      measure();
+      if (location.power.get() === 'precise') rider.rideOneSecond();
+      tick();
     });
+    measure();
   }
-  tickWhileOn();
-  location.power.subscribe(tickWhileOn);
-  scripted.subscribe(tickWhileOn);
+  function followPower() {
+    cancelTick?.();
+    rider.setOff(location.power.get() === 'precise');
+    if (location.power.get() !== 'off' && !scripted.get()) cancelTick = world.clock.after(0, tick);
+  }
+  followPower();
+  location.power.subscribe(followPower);
+  scripted.subscribe(followPower);
 
   const platform = createRecordingPlatform({
     os,

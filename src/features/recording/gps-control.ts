@@ -2,6 +2,7 @@ import { atom } from 'jotai/vanilla';
 import type { Cancel } from '@/core/clock';
 import { messageOf } from '@/core/errors';
 import type { Basics } from '../basics';
+import type { PermissionStatus } from '../permissions/permission';
 import type { Permissions } from '../permissions/permissions';
 import { createFixAger, type AgedFix } from './fix-ages';
 import type { GpsMode, RecordingPlatform } from './platform';
@@ -20,6 +21,8 @@ export type GpsDeps = Pick<Basics, 'store' | 'clock' | 'appActiveAtom'> &
 /** Why a ride gets no fixes. */
 export type GpsTrouble = { kind: 'silent' } | { kind: 'refused'; cause: string } | null;
 
+export const isAllowed = (status: PermissionStatus) => status === 'granted' || status === 'limited';
+
 /** Runs the receiver no harder than the ride needs, and restarts it when it falls silent. */
 export function controlGps(
   { store, clock, appActiveAtom, gps, permissions }: GpsDeps,
@@ -31,7 +34,7 @@ export function controlGps(
   const troubleAtom = atom<GpsTrouble>(null);
   const previewsAtom = atom<object[]>([]);
   const modeAtom = atom<GpsMode>((get) => {
-    if (get(permissionAtom) !== 'granted' && get(permissionAtom) !== 'limited') return 'off';
+    if (!isAllowed(get(permissionAtom))) return 'off';
     if (get(activityAtom) === 'recording') return 'riding';
     if (get(activityAtom) === 'paused') return 'resting';
     return get(previewsAtom).length > 0 && get(appActiveAtom) ? 'preview' : 'off';

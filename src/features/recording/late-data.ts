@@ -1,3 +1,4 @@
+import type { Clock } from '@/core/clock';
 import type { LogEntry } from '@/core/ride/log';
 import type { Queries } from '@/storage/database';
 import {
@@ -14,26 +15,35 @@ import type { RideIdentity, TimedHeartRate } from './recorder';
 import { defaultRideName } from './ride-name';
 import { currentRideSettings, type RideSettingsDeps } from './ride-settings';
 
-const READINGS_PER_WRITE = 2000;
+const READINGS_PER_CHUNK = 2000;
 const SLICES_PER_WRITE = 10;
 
 type Deps = Pick<Basics, 'database' | 'clock'> & RideSettingsDeps;
 
-/** Readings for a ride that is unknown here are dropped. */
-export async function storeLateHeartRate(
+export async function storeHeartRates(
+  db: Queries,
+  clock: Clock,
+  rideId: string,
+  readings: TimedHeartRate[],
+) {
+  for (let from = 0; from < readings.length; from += READINGS_PER_CHUNK) {
+    if (from > 0) await clock.breathe();
+    await appendLateHeartRates(db, rideId, readings.slice(from, from + READINGS_PER_CHUNK));
+  }
+}
+
+/** For a ride that is not running. Readings for one that is unknown here are dropped. */
+export function storeLateHeartRate(
   { database, clock }: Deps,
   rideId: string,
   readings: TimedHeartRate[],
 ) {
-  for (let from = 0; from < readings.length; from += READINGS_PER_WRITE) {
-    if (from > 0) await clock.breathe();
-    await database.write(async (db) => {
-      const recording = await readRecording(db, rideId);
-      if (!recording) return;
-      await appendLateHeartRates(db, rideId, readings.slice(from, from + READINGS_PER_WRITE));
-      if (recording.endMs !== null) await endRecording(db, rideId, recording.endMs);
-    });
-  }
+  return database.write(async (db) => {
+    const recording = await readRecording(db, rideId);
+    if (!recording) return;
+    await storeHeartRates(db, clock, rideId, readings);
+    if (recording.endMs !== null) await endRecording(db, rideId, recording.endMs);
+  });
 }
 
 /** Stores the entries that no earlier try has. A ride that is not running here ends with them. */

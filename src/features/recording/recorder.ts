@@ -2,7 +2,7 @@ import type { Atom } from 'jotai/vanilla';
 import type { Emitter } from 'mitt';
 import type { Cancel } from '@/core/clock';
 import type { Lines, Position } from '@/core/geo/position';
-import type { LogEntry } from '@/core/ride/log';
+import type { LogEntry, RideSettings } from '@/core/ride/log';
 import type { Ride } from '@/core/ride/ride';
 import type { LiveRide, SegmentTotals } from '@/core/ride/totals';
 import type { Queries } from '@/storage/database';
@@ -58,7 +58,7 @@ export interface Recorder {
   /** `split` carries the finished segment. A replay emits nothing. */
   events: Emitter<{ split: SegmentTotals }>;
 
-  /** Whoever starts a ride gives it its id, so the watch passes one. */
+  /** Whoever starts a ride gives it its id, so the watch passes one. Fails without location. */
   start(rideId?: string): Promise<void>;
   pause(): Promise<void>;
   resume(): Promise<void>;
@@ -77,7 +77,14 @@ export interface Recorder {
   rideTimeMs(): number | null;
   /** Heart rate from `bluetooth` wins over the watch's. */
   addReading(source: 'bluetooth' | 'watch', reading: SensorReading): void;
-  /** Fills samples that have no heart rate, in a running or finished ride. Resolves once stored. */
+  /** Resolves once the ordinary commit has stored every reading so far. It forces none. */
+  stored(): Promise<void>;
+  /** What a ride started now would log: without Pro, no automatic segments. */
+  rideSettings(): RideSettings;
+  /**
+   * Fills samples that have no heart rate, in a running or finished ride. Resolves once stored,
+   * which while recording is with the next ordinary commit.
+   */
   addLateHeartRate(rideId: string, readings: TimedHeartRate[]): Promise<void>;
   /** Stores a log recorded elsewhere, merged with any that has its id. Safe to repeat. */
   importLog(ride: RideIdentity, entries: LogEntry[]): Promise<void>;

@@ -3,16 +3,23 @@ import type { LogEntry, Sample } from '@/core/ride/log';
 import type { SegmentTotals } from '@/core/ride/totals';
 import { inStoredForm } from '@/storage/rides/formats';
 import type { Basics } from '../basics';
+import { storeHeartRates } from './late-data';
 import { createLiveTotals, type LiveView } from './live-totals';
 import { readLog } from './log-reader';
 import { createLogWriter } from './log-writer';
+import type { TimedHeartRate } from './recorder';
 
 const COMMIT_INTERVAL_MS = 3000;
 // Work that takes longer as the ride goes on is repeated after this share of its span,
 // which keeps its cost per sample constant.
 const REPEAT_SHARE = 0.05;
 
-export interface JournalListener {
+interface Waiter {
+  tMs: number;
+  resolve(): void;
+}
+
+interface JournalListener {
   onView(view: LiveView): void;
   onSplit(finished: SegmentTotals): void;
   /** After each commit: why it failed, or null. */
@@ -39,8 +46,9 @@ export function createRideJournal(
   let nextCommitMs = 0;
   let failingSinceMs: number | null = null;
   let hasNews = false;
-  let hasLateSamples = false;
+  let hasLateData = false;
   let nextReplayMs = 0;
+  const awaitingCommit = new Set<Waiter>();
 
   function reportFailure(error: unknown) {
     failingSinceMs ??= latestMs;
@@ -48,10 +56,19 @@ export function createRideJournal(
     onStorage(messageOf(error));
   }
 
+  function release(waiters: Iterable<Waiter>) {
+    for (const waiter of waiters) {
+      awaitingCommit.delete(waiter);
+      waiter.resolve();
+    }
+  }
+
   /** Never fails: what was not stored waits for the next commit. */
   function commit(): Promise<void> {
     nextCommitMs = (Math.floor(latestMs / COMMIT_INTERVAL_MS) + 1) * COMMIT_INTERVAL_MS;
+    const served = [...awaitingCommit].filter(({ tMs }) => tMs <= latestMs);
     return writer.commit().then(() => {
+      release(served);
       failingSinceMs = null;
       onStorage(null);
     }, reportFailure);
@@ -59,10 +76,10 @@ export function createRideJournal(
 
   /** Brings the live totals up to date with what was stored out of turn. */
   function replay(): Promise<void> {
-    hasLateSamples = false;
+    hasLateData = false;
     nextReplayMs = latestMs * (1 + REPEAT_SHARE);
     return totals.replay().catch((error) => {
-      hasLateSamples = true;
+      hasLateData = true;
       reportFailure(error);
     });
   }
@@ -84,15 +101,25 @@ export function createRideJournal(
     },
 
     addLate(sample: Sample) {
-      hasLateSamples = true;
+      hasLateData = true;
       writer.addLate(sample);
     },
+
+    addLateHeartRate(readings: TimedHeartRate[]) {
+      hasLateData = true;
+      writer.change((db) => storeHeartRates(db, deps.clock, rideId, readings));
+    },
+
+    /** Resolves once a commit that was due anyway has stored all that waits, and the log up to `tMs`. */
+    storedUntil: (tMs: number) =>
+      new Promise<void>((resolve) => awaitingCommit.add({ tMs, resolve })),
+    releaseAll: () => release(awaitingCommit),
 
     /** Follows a run of `add`: stores them if it is time, and shows them. */
     settle() {
       if (latestMs >= nextCommitMs) {
         void commit();
-        if (hasLateSamples && latestMs >= nextReplayMs) void replay();
+        if (hasLateData && latestMs >= nextReplayMs) void replay();
       }
       if (!hasNews) return;
       hasNews = false;

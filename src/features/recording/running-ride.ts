@@ -3,6 +3,7 @@ import type { ButtonEvent, RideSettings, SettingsEvent } from '@/core/ride/log';
 import { endRecording, updateRecording, updateRide } from '@/storage/rides/recordings';
 import type { Basics } from '../basics';
 import type { AgedFix } from './fix-ages';
+import type { TimedHeartRate } from './recorder';
 import { createRideClock } from './ride-clock';
 import type { RideJournal } from './ride-journal';
 import { createSampler, SAMPLE_INTERVAL_MS, type Reading } from './sampler';
@@ -93,12 +94,17 @@ export function runRide(
     isStopped = true;
     cancelDeadline?.();
     stopWatchingScreen();
+    journal.releaseAll();
   }
+
+  const stored = async () =>
+    isPaused || isStopped ? undefined : journal.storedUntil(rideClock.nowMs());
 
   return {
     rideId,
     journal,
     stop,
+    stored,
     nowMs: rideClock.nowMs,
     press: (kind: 'pause' | 'resume' | 'lap') => logEvent({ kind }),
     logSettings: (settings: RideSettings) => logEvent({ kind: 'settings', settings }),
@@ -119,6 +125,13 @@ export function runRide(
         // Android runs no timers in the background while fixes stay away.
         passTime(nowMs);
       }),
+
+    async addLateHeartRate(readings: TimedHeartRate[]) {
+      journal.addLateHeartRate(readings);
+      if (!isPaused) return stored();
+      await journal.commitWith();
+      void journal.replay();
+    },
 
     /** Stores the end of the log. If that fails, the ride runs on. */
     async end(endMs?: number) {

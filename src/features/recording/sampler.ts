@@ -51,6 +51,7 @@ export function createSampler(startMs: number, { onSample, onLateSample }: Sampl
 
   return {
     fillUntil,
+
     nextSampleMs: () => reachedMs + SAMPLE_INTERVAL_MS,
 
     addReading(tMs: number, reading: Reading) {

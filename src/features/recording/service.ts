@@ -3,11 +3,12 @@ import { createSerialQueue } from '@/core/serial-queue';
 import { isUnusedRideId, removeRide, updateRide } from '@/storage/rides/recordings';
 import type { Basics } from '../basics';
 import { createCurrentRide, type CurrentRideDeps } from './current-ride';
-import { controlGps, type GpsDeps } from './gps-control';
+import { controlGps, isAllowed, type GpsDeps } from './gps-control';
 import { storeImportedLog, storeLateHeartRate } from './late-data';
 import type { Recorder, RecorderState } from './recorder';
 import { createRecorderAtoms } from './recorder-atoms';
 import { controlRideHardware, type HardwareDeps } from './ride-hardware';
+import { currentRideSettings } from './ride-settings';
 import type { RunningRide } from './running-ride';
 import { createSummaries, type SummariesDeps } from './summaries';
 import { createWarningAtom } from './warnings';
@@ -60,10 +61,6 @@ export async function createRecorder(deps: Deps): Promise<Recorder> {
 
   const runningAs = (rideId: string) => (current.get()?.rideId === rideId ? current.get() : null);
 
-  /** Late data needs its ride in the database, and not only in memory. */
-  const storeRunning = (rideId: string) =>
-    enqueue(async () => runningAs(rideId)?.journal.commitWith());
-
   return {
     ...atoms.shown,
     events,
@@ -73,6 +70,15 @@ export async function createRecorder(deps: Deps): Promise<Recorder> {
     start: (rideId) =>
       enqueue(async () => {
         if (current.get()) return;
+        if (
+          store.get(appActiveAtom) &&
+          store.get(permissions.location.statusAtom) === 'undetermined'
+        ) {
+          await permissions.location.request();
+        }
+        if (!isAllowed(store.get(permissions.location.statusAtom))) {
+          throw new Error('Location is off for this app. Allow it in Settings.');
+        }
         if (rideId && !(await database.read((db) => isUnusedRideId(db, rideId)))) return;
         await current.start(rideId ?? deps.newId());
       }),
@@ -99,16 +105,21 @@ export async function createRecorder(deps: Deps): Promise<Recorder> {
         .get()
         ?.addReading(source === 'watch' ? { ...reading, watchHr: hr } : { ...reading, hr }),
 
+    stored: async () => current.get()?.stored(),
+    rideSettings: () => currentRideSettings(deps),
+
     async addLateHeartRate(rideId, readings) {
       if (readings.length === 0) return;
-      await storeRunning(rideId);
+      // Handed over in turn, so that a finish either stores them or is over. The wait is outside.
+      const [stored] = await enqueue(async () => [runningAs(rideId)?.addLateHeartRate(readings)]);
+      if (stored) return stored;
       await storeLateHeartRate(deps, rideId, readings);
-      void runningAs(rideId)?.journal.replay();
       await summaries.settle(rideId);
     },
 
     async importLog(ride, entries) {
-      await storeRunning(ride.id);
+      // A running ride may be only in memory so far.
+      await enqueue(async () => runningAs(ride.id)?.journal.commitWith());
       await storeImportedLog(deps, ride, entries);
       const last = entries.at(-1);
       if (last?.kind === 'finish') await finish(runningAs(ride.id), Math.round(last.tMs));

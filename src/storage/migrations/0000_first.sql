@@ -19,6 +19,53 @@ CREATE TABLE `preferences` (
 	`json` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `late_heart_rates` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`recordingKey` integer NOT NULL,
+	`readings` blob NOT NULL,
+	FOREIGN KEY (`recordingKey`) REFERENCES `recordings`(`key`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `late_heart_rates_by_recording` ON `late_heart_rates` (`recordingKey`);--> statement-breakpoint
+CREATE TABLE `log_chunks` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`recordingKey` integer NOT NULL,
+	`firstMs` integer NOT NULL,
+	`source` text NOT NULL,
+	`entries` blob NOT NULL,
+	FOREIGN KEY (`recordingKey`) REFERENCES `recordings`(`key`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `log_chunks_by_time` ON `log_chunks` (`recordingKey`,`firstMs`);--> statement-breakpoint
+CREATE TABLE `recordings` (
+	`key` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`rideId` text NOT NULL,
+	`stage` text NOT NULL,
+	`zeroAtMs` integer NOT NULL,
+	`endMs` integer,
+	`autoSegmentsUnlocked` integer DEFAULT false NOT NULL,
+	`importedCount` integer DEFAULT 0 NOT NULL,
+	`importedUntilMs` integer,
+	`revision` integer DEFAULT 0 NOT NULL,
+	FOREIGN KEY (`rideId`) REFERENCES `rides`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `recordings_rideId_unique` ON `recordings` (`rideId`);--> statement-breakpoint
+CREATE INDEX `recordings_by_stage` ON `recordings` (`stage`);--> statement-breakpoint
+CREATE TABLE `removed_rides` (
+	`id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `ride_results` (
+	`rideId` text PRIMARY KEY NOT NULL,
+	`revision` integer NOT NULL,
+	`outline` blob NOT NULL,
+	`figures` text NOT NULL,
+	`profile` blob NOT NULL,
+	`lines` blob NOT NULL,
+	FOREIGN KEY (`rideId`) REFERENCES `rides`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `rides` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -42,7 +89,16 @@ CREATE TABLE `rides` (
 	`plannedRouteId` text
 );
 --> statement-breakpoint
-CREATE INDEX `rides_by_start` ON `rides` (`state`,`startedAt`);--> statement-breakpoint
+CREATE INDEX `rides_by_start` ON `rides` (`state`,`startedAt`,`id`);--> statement-breakpoint
+CREATE TABLE `track_chunks` (
+	`rideId` text NOT NULL,
+	`revision` integer NOT NULL,
+	`position` integer NOT NULL,
+	`points` blob NOT NULL,
+	PRIMARY KEY(`rideId`, `revision`, `position`),
+	FOREIGN KEY (`rideId`) REFERENCES `rides`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `routes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
