@@ -73,15 +73,17 @@ export async function startServices(platform: Platform) {
   };
   const displays = { ...sources, pages: await createPagesService(sources) };
   const linked = { ...displays, watch: await createWatchService(displays) };
-
-  announceSplits(linked);
-  return {
+  const services = {
     ...linked,
     workouts: createWorkoutSaver(linked),
     strava: await createStravaService(linked),
     voice: await createVoiceService(linked),
     lockScreen: await createLockScreenService(linked),
   };
+
+  announceSplits(services);
+  services.recorder.saveEndedRides();
+  return services;
 }
 
 async function openBasics(platform: BasicPlatform): Promise<Omit<Basics, keyof BasicPlatform>> {
