@@ -11,7 +11,7 @@ import { IconButton } from '@/ui/button';
 import { Empty } from '@/ui/states';
 import { radius, space, touch, useTheme } from '@/ui/theme';
 import type { Size } from '@/ui/use-size';
-import { useAtomWhile } from '../use-atom-while';
+import { useAtomInView } from '../use-atom-in-view';
 import { useServices } from '../use-services';
 import { fitCamera, toScreen } from './camera';
 import { createLiveOverlaysAtom } from './live-overlays';
@@ -102,7 +102,7 @@ function useLiveMap(inView: boolean) {
       };
     });
   }, [recorder, routes, colors]);
-  return useAtomWhile(inView, liveMapAtom);
+  return useAtomInView(liveMapAtom, inView);
 }
 
 function courseAtEnd(trace: Position[]): number | null {
