@@ -13,7 +13,7 @@ async function describe(file: string) {
       { name: basename(path), sizeBytes: (await stat(path)).size, read: () => readFile(path) },
       async () => undefined,
     );
-    return { file, name, distanceM: Number(distanceM.toFixed(1)), points: countPoints(lines) };
+    return { file, name, distanceM: Number(distanceM.toFixed(2)), points: countPoints(lines) };
   } catch (error) {
     process.exitCode = 1;
     const cause = messageOf(error);

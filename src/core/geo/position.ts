@@ -11,10 +11,10 @@ export type Lines<P extends Position = Position> = readonly (readonly P[])[];
 export const METRES_PER_DEGREE = 111_319.49;
 
 // Without an accuracy geolib rounds to whole metres, which loses a tenth of a slow ride.
-const ACCURACY_M = 0.001;
+const UNROUNDED = 0;
 
 export function distanceBetweenM(from: Position, to: Position): number {
-  return getDistance(from, to, ACCURACY_M);
+  return getDistance(from, to, UNROUNDED);
 }
 
 /** Degrees east from one longitude to another, the short way round the date line. */

@@ -7,7 +7,7 @@ import type { Climb, PlannedRoute, RoutePoint, RouteProfile } from './route';
 
 const FINEST_STEP_M = 25;
 const MAX_STEPS = 5000;
-const SMOOTHING_REACH_M = 50;
+const SMOOTHING_REACH_M = 30;
 /** A shorter gap is a stop in a recorded track, and a climb goes on across it. */
 const TRANSFER_M = 200;
 const POINTS_PER_SLICE = 20_000;
