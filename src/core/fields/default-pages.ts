@@ -1,4 +1,4 @@
-import type { DataSlot, PageContent, PageDevice } from './data-page';
+import { MAX_SLOTS, type DataSlot, type PageContent, type PageDevice } from './data-page';
 import type { Scope } from './field';
 import type { FieldType } from './field-table';
 
@@ -53,3 +53,43 @@ export const DEFAULT_PAGES: Record<PageDevice, PageContent[]> = {
     },
   ],
 };
+
+function template(name: string, ...types: FieldType[]): Omit<PageContent, 'id'> {
+  return { name, kind: 'fields', slots: slotsOf('ride', ...types) };
+}
+
+const TEMPLATES: Omit<PageContent, 'id'>[] = [
+  template('Simple', 'speed', 'time', 'distance'),
+  template('Heart rate', 'hr', 'hrZone', 'hrPercent', 'avgHr', 'maxHr'),
+  template(
+    'Power',
+    'power3s',
+    'powerZone',
+    'cadence',
+    'avgPower',
+    'normalizedPower',
+    'intensity',
+    'trainingStress',
+  ),
+  template('Route', 'distanceLeft', 'nextWaypoint', 'ascentLeft', 'timeLeft', 'arrivalTime'),
+  template(
+    'Long day',
+    'distance',
+    'elapsedTime',
+    'overallSpeed',
+    'stoppedTime',
+    'clock',
+    'sunset',
+    'battery',
+    'activityRings',
+  ),
+  { name: 'Map', kind: 'map', slots: [] },
+];
+
+/** What a new page can start from. */
+export function pageTemplates(device: PageDevice): Omit<PageContent, 'id'>[] {
+  return TEMPLATES.filter(({ kind }) => device === 'phone' || kind === 'fields').map((page) => ({
+    ...page,
+    slots: page.slots.slice(0, MAX_SLOTS[device]),
+  }));
+}

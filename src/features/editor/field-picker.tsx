@@ -1,31 +1,48 @@
 import { useMutation } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import type { DataSlot } from '@/core/fields/data-page';
+import type { DataPage, DataSlot } from '@/core/fields/data-page';
 import type { Scope } from '@/core/fields/field';
 import { SCOPE_NAMES } from '@/core/fields/reading';
 import { searchFields } from '@/core/fields/search';
 import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
 import { SearchField } from '@/ui/search-field';
 import { Segmented } from '@/ui/segmented';
 import { Sheet } from '@/ui/sheet';
 import { Empty } from '@/ui/states';
+import { useServices } from '../use-services';
 import { FieldGroup } from './field-group';
 
 interface Props {
-  /** What the slot holds now. A new slot has none. */
-  current?: DataSlot;
-  onPick(slot: DataSlot): Promise<void>;
+  page: DataPage;
+  /** The slot to fill. The one after the last is added. */
+  index: number;
   onClose(): void;
 }
 
-export function FieldPicker({ current, onPick, onClose }: Props) {
+export function FieldPicker({ page, index, onClose }: Props) {
+  const { pages } = useServices();
+  const [current] = useState(page.slots[index]);
   const [query, setQuery] = useState('');
   const [scope, setScope] = useState(current?.scope ?? 'ride');
-  const save = useMutation({ mutationFn: onPick });
+  const save = useMutation({
+    mutationFn(slot: DataSlot | null) {
+      if (!slot) return pages.removeSlot(page.id, index);
+      return current ? pages.setSlot(page.id, index, slot) : pages.addSlot(page.id, slot);
+    },
+  });
+  const closing = useRef(false);
   const groups = searchFields(query);
   const searching = query.trim() !== '';
+
+  function saveAndClose(slot: DataSlot | null) {
+    // A second tap while the first is being stored must not add or delete another field.
+    if (closing.current) return;
+    closing.current = true;
+    save.mutate(slot, { onSuccess: onClose, onError: () => (closing.current = false) });
+  }
 
   function changeScope(chosen: Scope) {
     setScope(chosen);
@@ -47,15 +64,15 @@ export function FieldPicker({ current, onPick, onClose }: Props) {
       }
     >
       <View key={String(searching)}>
-        {groups.map(({ title, types }, index) => (
+        {groups.map(({ title, types }) => (
           <FieldGroup
             key={title}
             title={title}
             types={types}
             scope={scope}
             chosen={current?.fieldType}
-            startsOpen={searching || (current ? types.includes(current.fieldType) : index === 0)}
-            onPick={(fieldType) => save.mutate({ fieldType, scope }, { onSuccess: onClose })}
+            startsOpen={searching || types.some((type) => type === current?.fieldType)}
+            onPick={(fieldType) => saveAndClose({ fieldType, scope })}
           />
         ))}
       </View>
@@ -65,6 +82,9 @@ export function FieldPicker({ current, onPick, onClose }: Props) {
           title="No field matches"
           detail="Try a word such as speed, climb or power."
         />
+      )}
+      {current && page.slots.length > 1 && !searching && (
+        <Button kind="destructive" label="Delete field" onPress={() => saveAndClose(null)} />
       )}
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import type { DataSlot } from '@/core/fields/data-page';
 import { FIELDS } from '@/core/fields/field-table';
 import { clamp } from '@/core/math';
+import { NO_VALUE } from '@/core/units';
 import type { Size } from '@/ui/use-size';
 
 export interface Cell extends Size {
@@ -37,8 +38,9 @@ const ADVANCES: Record<string, number> = {
   ',': 0.232,
   ':': 0.304,
   '−': 0.465,
-  '—': 0.63,
 };
+/** Any larger, and it reads as a bar and not as a missing value. */
+const LARGEST_DASH = 56;
 
 function sizeToFit(text: string, box: Size): number {
   let ems = 0;
@@ -49,6 +51,7 @@ function sizeToFit(text: string, box: Size): number {
 
 /** A value keeps its cell's size, and shrinks only when it gains more digits than fit. */
 export function valueSizeIn(cell: Cell, text: string): number {
+  if (text === NO_VALUE) return Math.min(cell.valueSize, LARGEST_DASH);
   return Math.min(cell.valueSize, sizeToFit(text, cell.valueBox));
 }
 

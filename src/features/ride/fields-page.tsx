@@ -6,7 +6,7 @@ import { layOutPage } from '../pages/page-layout';
 import { useServices } from '../use-services';
 
 export interface SlotPlace {
-  pageId: string;
+  page: DataPage;
   index: number;
 }
 
@@ -23,7 +23,7 @@ export const FieldsPage = memo(function FieldsPage({ page, size, inView, onChang
   const { vibrate } = useServices();
   function change(index: number) {
     vibrate('tap');
-    onChangeSlot({ pageId: page.id, index });
+    onChangeSlot({ page, index });
   }
   return layOutPage(page.slots, size).map((cell, index) => (
     <LiveField

@@ -74,13 +74,7 @@ export function RidePages({ inView, paused, alerts }: Props) {
         </View>
       </GestureDetector>
       {paused && <PausedFrame />}
-      {changing && (
-        <FieldPicker
-          current={ownPages.find(({ id }) => id === changing.pageId)?.slots[changing.index]}
-          onPick={(slot) => pages.setSlot(changing.pageId, changing.index, slot)}
-          onClose={() => setChanging(null)}
-        />
-      )}
+      {changing && <FieldPicker {...changing} onClose={() => setChanging(null)} />}
     </View>
   );
 }
