@@ -1,4 +1,5 @@
 import type { ActivityRings } from '../activity-rings';
+import { formatTimeOfDay } from '../calendar';
 import {
   HR_ZONE_STARTS_PERCENT,
   hrZone,
@@ -138,11 +139,7 @@ export const timeOfDay: Format = {
   show(timeMs, { uses24HourClock }) {
     if (timeMs === null) return { text: NO_VALUE, unit: '' };
     const time = new Date(timeMs);
-    const hours = time.getHours();
-    const minutes = twoDigits(time.getMinutes());
-    return uses24HourClock
-      ? { text: `${twoDigits(hours)}:${minutes}`, unit: '' }
-      : { text: `${hours % 12 || 12}:${minutes}`, unit: hours < 12 ? 'AM' : 'PM' };
+    return formatTimeOfDay(time.getHours(), time.getMinutes(), uses24HourClock);
   },
 };
 

@@ -38,7 +38,12 @@ export function PageListScreen() {
       }
     >
       {watch.available && (
-        <Segmented label="Device" options={DEVICES} value={device} onChange={setDevice} />
+        <Segmented<PageDevice>
+          label="Device"
+          options={DEVICES}
+          value={device}
+          onChange={setDevice}
+        />
       )}
       <PageList device={device} list={list} arranging={arranging} onDelete={setDeleting} />
       {adding && <AddPageSheet device={device} onClose={() => setAdding(false)} />}

@@ -38,7 +38,7 @@ export function FieldCell({ reading, cell }: Props) {
   );
 }
 
-function Heading({ reading: { label, unit }, cell }: Props) {
+function Heading({ reading: { label, unit, rings }, cell }: Props) {
   const room = cell.valueBox.width - space.xs;
   const fitted = room / ((label.length + unit.length) * LETTER_EMS);
   const size = {
@@ -57,7 +57,7 @@ function Heading({ reading: { label, unit }, cell }: Props) {
         {label}
       </Text>
       <Text color="muted" allowFontScaling={false} style={[styles.unit, size]}>
-        {unit}
+        {rings ? '' : unit}
       </Text>
     </View>
   );

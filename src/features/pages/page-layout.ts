@@ -73,6 +73,8 @@ export function layOutPage(
     const valueBox = { top, width: width - 2 * padding, height: height - top - padding };
     const valueSize = Math.min(
       cells[0]?.valueSize ?? Infinity,
+      // Three digits that filled their cell would read as one number with their neighbour's.
+      count > 1 ? sizeToFit('00.0', valueBox) : Infinity,
       ...slots
         .slice(cells.length, cells.length + count)
         .map(({ fieldType }) => sizeToFit(FIELDS[fieldType].widest, valueBox)),

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { atom, useAtomValue } from 'jotai';
+import { atom } from 'jotai';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { FieldType } from '@/core/fields/field-table';
@@ -10,11 +10,12 @@ import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Stat } from '@/ui/stat';
 import { space } from '@/ui/theme';
+import { useAtomInView } from '../use-atom-in-view';
 import { useServices } from '../use-services';
 
 type Answer = 'finish' | 'discard' | 'cancelFinish';
 
-export function FinishSheet() {
+export function FinishSheet({ inView }: { inView: boolean }) {
   const { recorder, store } = useServices();
   const shortAtom = useMemo(
     () =>
@@ -24,7 +25,7 @@ export function FinishSheet() {
       }),
     [recorder],
   );
-  const short = useAtomValue(shortAtom);
+  const short = useAtomInView(shortAtom, inView);
 
   const answer = useMutation({
     async mutationFn(command: Answer) {
@@ -45,26 +46,38 @@ export function FinishSheet() {
       onClose={() => answer.isPending || answer.mutate('cancelFinish')}
     >
       <View style={styles.totals}>
-        <Total fieldType="distance" />
-        <Total fieldType="time" />
-        <Total fieldType="ascent" />
+        <Total fieldType="distance" inView={inView} />
+        <Total fieldType="time" inView={inView} />
+        <Total fieldType="ascent" inView={inView} />
       </View>
       {answer.error && (
         <Banner tone="danger" title="The ride is still open" detail={answer.error.message} />
       )}
-      {short && <Button kind="destructive" label="Discard ride" {...answerWith('discard')} />}
-      <Button kind={short ? 'secondary' : 'primary'} label="Save ride" {...answerWith('finish')} />
+      {/* This one lies where Finish was, so a double tap or a second raindrop ends nothing. */}
       <Button kind="secondary" label="Back to ride" {...answerWith('cancelFinish')} />
+      <View style={styles.endings}>
+        {short && (
+          <Button
+            kind="destructive"
+            label="Discard ride"
+            style={styles.fill}
+            {...answerWith('discard')}
+          />
+        )}
+        <Button label="Save ride" style={styles.fill} {...answerWith('finish')} />
+      </View>
     </Sheet>
   );
 }
 
-function Total({ fieldType }: { fieldType: FieldType }) {
+function Total({ fieldType, inView }: { fieldType: FieldType; inView: boolean }) {
   const { pages } = useServices();
-  return <Stat {...useAtomValue(pages.readingAtom({ fieldType, scope: 'ride' }))} />;
+  return <Stat {...useAtomInView(pages.readingAtom({ fieldType, scope: 'ride' }), inView)} />;
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  endings: { flexDirection: 'row', gap: space.sm },
   totals: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -27,7 +27,7 @@ export function RideControls({ state, canStart }: { state: RecorderState; canSta
       ) : (
         <>
           <Control command="lap" />
-          <Control command={state === 'recording' ? 'pause' : 'resume'} main />
+          <Control command={state === 'paused' ? 'resume' : 'pause'} main />
           <Control command="askToFinish" />
         </>
       )}

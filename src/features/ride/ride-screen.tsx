@@ -32,7 +32,7 @@ export function RideScreen() {
         alerts={<RideAlerts inView={inView} hasLocation={hasLocation} />}
       />
       <RideControls state={state} canStart={hasLocation} />
-      {state === 'finishing' && <FinishSheet />}
+      {state === 'finishing' && <FinishSheet inView={inView} />}
     </View>
   );
 }

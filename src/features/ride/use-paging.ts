@@ -21,20 +21,22 @@ export function pagesBetween(from: number, to: number, count: number): number {
 export function usePaging(ids: readonly string[], width: number) {
   const count = ids.length;
   const [currentId, setCurrentId] = useState<string>();
-  const [phase, setPhase] = useState<'still' | 'held' | 'sliding'>('still');
+  const [phase, setPhase] = useState<'still' | 'held' | { slidingBy: number }>('still');
+  if (currentId && !ids.includes(currentId)) setCurrentId(undefined);
   const index = Math.max(0, ids.indexOf(currentId ?? ''));
   /** In pages, and between two during a turn. */
   const position = useSharedValue(index);
 
   function turn(step: number) {
     setCurrentId(ids[(index + step + count) % count]);
-    setPhase('sliding');
+    setPhase({ slidingBy: step });
   }
 
   useEffect(() => {
     if (phase === 'still') position.set(index);
-    if (phase !== 'sliding') return;
-    const target = Math.round(position.get() + pagesBetween(position.get(), index, count));
+    if (typeof phase === 'string') return;
+    const ahead = position.get() + phase.slidingBy / 2;
+    const target = Math.round(ahead + pagesBetween(ahead, index, count));
     position.set(
       withTiming(target, SLIDE, (arrived) => {
         if (arrived) scheduleOnRN(setPhase, 'still');
