@@ -16,7 +16,8 @@ export function createLocationStandIn(world: World, os: PhoneOs, permission: Per
   /** The system keeps a task's registration when the app is killed. */
   const taskOptions = world.remember<Location.LocationTaskOptions | null>('gps.task', null);
   const power = createKnob<'off' | 'preview' | 'precise' | 'coarse'>('off');
-  const startCount = createKnob(0);
+  /** A registration that gives nothing until it is stopped, as one can after a forced quit. */
+  const isStuck = createKnob(false);
   const watchers = new Set<Location.LocationCallback>();
   let task: { taskName: string; run: TaskManagerTaskExecutor<never> } | undefined;
 
@@ -41,7 +42,7 @@ export function createLocationStandIn(world: World, os: PhoneOs, permission: Per
   }
 
   function runTask(data: object | null, error: TaskManagerError | null) {
-    if (!task || !taskOptions.get()) return;
+    if (!task || !taskOptions.get() || isStuck.get()) return;
     const executionInfo = { eventId: 'event', taskName: task.taskName };
     void task.run({ data: data as never, error, executionInfo });
   }
@@ -60,11 +61,12 @@ export function createLocationStandIn(world: World, os: PhoneOs, permission: Per
         if (os === 'android' && !world.appActive.get()) {
           throw new Error('Foreground service cannot be started in the background.');
         }
-        startCount.set(startCount.get() + 1);
+
         taskOptions.set(options);
       },
       async stopLocationUpdatesAsync(taskName) {
         if (!taskOptions.get()) throw new Error(`Task '${taskName}' not found.`);
+        isStuck.set(false);
         taskOptions.set(null);
       },
       async watchPositionAsync(_, watcher) {
@@ -85,7 +87,7 @@ export function createLocationStandIn(world: World, os: PhoneOs, permission: Per
     libraries,
     power,
     taskOptions,
-    startCount,
+    isStuck,
 
     /** A fix as the system words it: above the ellipsoid, and with its own signs for "unknown". */
     describe({ lat, lon, altM, speedMps, hAccM, vAccM }: Fix, ageMs = 0): Location.LocationObject {

@@ -74,7 +74,7 @@ export function createRider(world: World) {
     },
 
     /** The rider moves only while a ride records. */
-    setOff(isRiding: boolean) {
+    setRiding(isRiding: boolean) {
       const wanted = pace.get();
       progress.set({ ...progress.get(), speedMps: isRiding && wanted !== 'natural' ? wanted : 0 });
     },

@@ -32,7 +32,8 @@ export function createRecordingStandIns(world: World) {
   const screenKeptAwake = createKnob(false);
 
   function deliverPressure(pressure: number) {
-    if (!barometerWorks.get()) return;
+    // Android stops the sensor while the app is in the background.
+    if (!barometerWorks.get() || (os === 'android' && !world.appActive.get())) return;
     barometerListener.get()?.({ pressure, timestamp: world.clock.steadyMs() / 1000 });
   }
 
@@ -58,13 +59,19 @@ export function createRecordingStandIns(world: World) {
     });
     measure();
   }
+  let followed = '';
   function followPower() {
+    const power = scripted.get() ? 'off' : location.power.get();
+    if (power === followed) return;
+    followed = power;
     cancelTick?.();
-    rider.setOff(location.power.get() === 'precise');
-    if (location.power.get() !== 'off' && !scripted.get()) cancelTick = world.clock.after(0, tick);
+    rider.setRiding(power === 'precise');
+    if (power !== 'off') tick();
   }
-  followPower();
-  location.power.subscribe(followPower);
+  // A moment later, so that the rider does not notice a restart.
+  const followPowerSoon = () => void world.clock.after(0, followPower);
+  if (location.power.get() !== 'off') followPowerSoon();
+  location.power.subscribe(followPowerSoon);
   scripted.subscribe(followPower);
 
   const platform = createRecordingPlatform({

@@ -1,7 +1,6 @@
 import type { Cancel } from '@/core/clock';
-import type { Queries } from '@/storage/database';
-import { insertRide, listRecordings, updateRide } from '@/storage/rides/recordings';
-import { appendToLog, readLastLiveMs } from '@/storage/rides/ride-log';
+import { insertRide, listRecordings, setRideState } from '@/storage/rides/recordings';
+import { readLastLiveMs } from '@/storage/rides/ride-log';
 import type { Basics } from '../basics';
 import type { Recorder } from './recorder';
 import type { RecorderAtoms, RideStatus } from './recorder-atoms';
@@ -48,20 +47,27 @@ export function createCurrentRide(
       plannedRouteId: null,
       activity: 'recording',
       isFinishing: false,
-      wasCutOff: false,
+      cutOffMs: null,
     });
     return journal.commit();
   }
 
-  /** Brings back, paused, the ride that a kill left running. Its totals follow from a replay. */
-  async function recover() {
+  /**
+   * Brings back, paused, the ride that a kill left running. Its totals follow from a replay.
+   * Gives true if it was recording.
+   */
+  async function recover(): Promise<boolean> {
     const [recording] = await database.read((db) => listRecordings(db, 'running'));
-    if (!recording) return;
+    if (!recording) return false;
     const { rideId, zeroAtMs, startedAt, utcOffsetMin, plannedRouteId } = recording;
     const lastMs = await database.read((db) => readLastLiveMs(db, rideId));
     const journal = openJournal(rideId, lastMs);
-    const wasCutOff = recording.state === 'recording';
-    if (wasCutOff) journal.change((db) => storePause(db, rideId, lastMs));
+    const isNewlyCutOff = recording.state === 'recording';
+    const cutOffMs = isNewlyCutOff ? lastMs : recording.cutOffMs;
+    if (isNewlyCutOff) {
+      journal.add({ kind: 'pause', tMs: lastMs });
+      journal.change((db) => setRideState(db, rideId, 'paused', cutOffMs));
+    }
 
     const startMs = Math.max(lastMs + 1, clock.nowMs() - zeroAtMs);
     ride = runRide(deps, journal, { rideId, zeroAtMs, startMs, isPaused: true });
@@ -71,9 +77,10 @@ export function createCurrentRide(
       plannedRouteId,
       activity: 'paused',
       isFinishing: false,
-      wasCutOff,
+      cutOffMs,
     });
     void journal.replay();
+    return isNewlyCutOff;
   }
 
   return {
@@ -91,9 +98,4 @@ export function createCurrentRide(
       store.set(storageFailureAtom, null);
     },
   };
-}
-
-async function storePause(db: Queries, rideId: string, tMs: number) {
-  await appendToLog(db, rideId, 'live', [{ kind: 'pause', tMs }]);
-  await updateRide(db, rideId, { state: 'paused' });
 }

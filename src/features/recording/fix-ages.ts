@@ -8,6 +8,8 @@ export interface AgedFix {
 
 // Delivery takes about equally long from one fix to the next.
 const JITTER_MS = 500;
+// No system holds a fix back for longer. It was cached, or stamped before the clock changed.
+const OLDEST_MS = 900_000;
 
 /**
  * Tells how old fixes are, though the receiver's clock may differ from the phone's.
@@ -24,6 +26,8 @@ export function createFixAger(): (batch: StampedFix[], nowMs: number) => AgedFix
     const isSteady = stampMs - last.stampMs > JITTER_MS && Math.abs(lagMs - last.lagMs) < JITTER_MS;
     if (lagMs < skewMs || (isSteady && lagMs - skewMs > JITTER_MS)) skewMs = lagMs;
     last = { stampMs, lagMs };
-    return batch.map(({ fix, stampMs }) => ({ fix, ageMs: nowMs - stampMs - skewMs }));
+    return batch
+      .map(({ fix, stampMs }) => ({ fix, ageMs: nowMs - stampMs - skewMs }))
+      .filter(({ ageMs }) => ageMs <= OLDEST_MS);
   };
 }

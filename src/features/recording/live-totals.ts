@@ -13,14 +13,15 @@ export interface LiveView {
 interface LiveTotalsOptions {
   /** Of a recovered ride: the ride time that its stored log reaches. */
   storedUntilMs: number | null;
-  /** Stores what waits, then gives the log before that time. */
-  readLog(beforeMs: number): Promise<AsyncIterable<LogEntry[]>>;
+  commit(): Promise<void>;
+  readLog(beforeMs: number): AsyncIterable<LogEntry[]>;
   onView(view: LiveView): void;
   onSplit(finished: SegmentTotals): void;
 }
 
 /** Keeps an engine abreast of a running ride, and swaps it for a replayed one when asked. */
-export function createLiveTotals({ storedUntilMs, readLog, onView, onSplit }: LiveTotalsOptions) {
+export function createLiveTotals(options: LiveTotalsOptions) {
+  const { storedUntilMs, commit, readLog, onView, onSplit } = options;
   let current = storedUntilMs === null ? createFold() : null;
   /** What a replay takes from memory: the entries of the latest moment, and all since it began. */
   let recent: LogEntry[] = [];
@@ -46,7 +47,9 @@ export function createLiveTotals({ storedUntilMs, readLog, onView, onSplit }: Li
     try {
       const fold = createFold();
       const beforeMs = Math.max(recent[0]?.tMs ?? 0, (storedUntilMs ?? -1) + 1);
-      for await (const slice of await readLog(beforeMs)) {
+      // A recovery has all that is unstored in `recent`, so it works on a full disk too.
+      if (current) await commit();
+      for await (const slice of readLog(beforeMs)) {
         for (const entry of slice) fold.engine.apply(entry);
       }
       for (const entry of recent) fold.engine.apply(entry);

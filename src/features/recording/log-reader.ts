@@ -19,7 +19,7 @@ type Deps = Pick<Basics, 'database' | 'clock'>;
  */
 export async function* readLog(deps: Deps, rideId: string, beforeMs: number) {
   const recording = await deps.database.read((db) => readRecording(db, rideId));
-  const lateHrAt = await readLateHeartRates(deps, rideId, beforeMs);
+  const lateHrAt = await readLateHeartRates(deps, rideId);
   const slice: LogEntry[] = [];
   const merger = createLogMerger(recording?.importedUntilMs ?? -1, (entry) => {
     if (entry.kind === 'sample') entry.hr ??= lateHrAt(entry.tMs);
@@ -61,16 +61,23 @@ async function* readChunkPages({ database }: Deps, rideId: string) {
   for (let page = await read(); page.length > 0; page = await read(page.at(-1))) yield page;
 }
 
-async function readLateHeartRates({ database, clock }: Deps, rideId: string, beforeMs: number) {
-  const secondOf = (tMs: number) => Math.round(tMs / 1000);
+async function readLateHeartRates({ database, clock }: Deps, rideId: string) {
   const read = (afterId: number) =>
     database.read((db) => readNextLateHeartRates(db, rideId, afterId));
+  const secondOf = (tMs: number) => Math.round(tMs / 1000);
+  const hourOf = (second: number) => Math.floor(second / 3600);
 
-  const bySecond = new Uint8Array(secondOf(beforeMs) + 1);
+  // A byte for each second needs no sorting, and a repeated reading changes nothing.
+  const hours = new Map<number, Uint8Array>();
   for (let row = await read(0); row; row = await read(row.id)) {
-    for (const { tMs, hr } of row.readings) bySecond[secondOf(tMs)] = hr ?? 0;
+    for (const { tMs, hr } of row.readings) {
+      const second = secondOf(tMs);
+      if (!hours.has(hourOf(second))) hours.set(hourOf(second), new Uint8Array(3600));
+      hours.get(hourOf(second))![second % 3600] = hr ?? 0;
+    }
     await clock.breathe();
   }
+  const at = (second: number) => hours.get(hourOf(second))?.[second % 3600];
   // Uneven samples can step over a second.
-  return (tMs: number) => bySecond[secondOf(tMs)] || bySecond[secondOf(tMs) - 1] || null;
+  return (tMs: number) => at(secondOf(tMs)) || at(secondOf(tMs) - 1) || null;
 }

@@ -9,8 +9,8 @@ export interface RideStatus {
   /** It does not change while the rider is asked whether to finish. */
   activity: 'recording' | 'paused' | 'ended';
   isFinishing: boolean;
-  /** From a relaunch that cut a recording off, until the rider resumes. */
-  wasCutOff: boolean;
+  /** The ride time at which a kill stopped the recording, until the rider resumes. */
+  cutOffMs: number | null;
 }
 
 export type RecorderAtoms = ReturnType<typeof createRecorderAtoms>;

@@ -5,23 +5,18 @@ import type { Permissions } from '../permissions/permissions';
 import type { RecordingPlatform } from './platform';
 import type { RecorderAtoms } from './recorder-atoms';
 
-const PUT_OFF_ALARM_EVERY_MS = 30_000;
-
-export type HardwareDeps = Pick<Basics, 'store' | 'clock' | 'settings' | 'appActiveAtom'> &
-  Pick<RecordingPlatform, 'stopAlarm' | 'watchPressure' | 'keepScreenAwake'> & {
+export type HardwareDeps = Pick<Basics, 'store' | 'settings' | 'notices' | 'appActiveAtom'> &
+  Pick<RecordingPlatform, 'watchPressure' | 'keepScreenAwake'> & {
     permissions: Permissions;
   };
-
-// The ride is recorded without notifications, and a missing permission has its own warning.
-const ignore = () => undefined;
 
 /** Switches on what a ride needs beside GPS, for just as long as it does. */
 export function controlRideHardware(
   deps: HardwareDeps,
-  { activityAtom, statusAtom }: RecorderAtoms,
+  { activityAtom }: RecorderAtoms,
   onPressure: (pressureHpa: number) => void,
 ): void {
-  const { store, clock, settings, appActiveAtom, permissions, stopAlarm } = deps;
+  const { store, settings, appActiveAtom, permissions, notices } = deps;
   const isRecording = (get: Getter) => get(activityAtom) === 'recording';
 
   function runWhile(condition: (get: Getter) => boolean, start: () => Cancel | void) {
@@ -35,23 +30,6 @@ export function controlRideHardware(
     store.sub(conditionAtom, follow);
   }
 
-  function keepPuttingOffAlarm(): Cancel {
-    let cancelTimer: Cancel;
-    function putOff() {
-      stopAlarm.putOff().catch(ignore);
-      cancelTimer = clock.after(PUT_OFF_ALARM_EVERY_MS, putOff);
-    }
-    putOff();
-    return () => {
-      cancelTimer();
-      stopAlarm.cancel().catch(ignore);
-    };
-  }
-
-  if (store.get(appActiveAtom) || !store.get(statusAtom)) stopAlarm.cancel().catch(ignore);
-  else if (store.get(statusAtom)?.wasCutOff) stopAlarm.ringNow().catch(ignore);
-
-  runWhile(isRecording, keepPuttingOffAlarm);
   runWhile(
     (get) => isRecording(get) && get(permissions.motion.statusAtom) === 'granted',
     () => deps.watchPressure(onPressure),
@@ -66,6 +44,6 @@ export function controlRideHardware(
       isRecording(get) &&
       get(appActiveAtom) &&
       get(permissions.location.statusAtom) === 'undetermined',
-    () => void permissions.location.request().catch(ignore),
+    () => void permissions.location.request().catch(notices.failure('Could not ask for location')),
   );
 }

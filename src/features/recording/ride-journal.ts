@@ -38,7 +38,8 @@ export function createRideJournal(
   const writer = createLogWriter(deps, rideId);
   const totals = createLiveTotals({
     storedUntilMs,
-    readLog: (beforeMs) => writer.commit().then(() => readLog(deps, rideId, beforeMs)),
+    commit: writer.commit,
+    readLog: (beforeMs) => readLog(deps, rideId, beforeMs),
     onView,
     onSplit,
   });
@@ -80,6 +81,7 @@ export function createRideJournal(
     nextReplayMs = latestMs * (1 + REPEAT_SHARE);
     return totals.replay().catch((error) => {
       hasLateData = true;
+      nextReplayMs = 0;
       reportFailure(error);
     });
   }

@@ -1,6 +1,6 @@
 import type { Cancel } from '@/core/clock';
 import type { ButtonEvent, RideSettings, SettingsEvent } from '@/core/ride/log';
-import { endRecording, updateRecording, updateRide } from '@/storage/rides/recordings';
+import { endRecording, setRideState, updateRecording } from '@/storage/rides/recordings';
 import type { Basics } from '../basics';
 import type { AgedFix } from './fix-ages';
 import type { TimedHeartRate } from './recorder';
@@ -77,7 +77,7 @@ export function runRide(
         isPaused = event.kind === 'pause';
         if (isPaused) pausedAtMs = tMs;
         const state = isPaused ? 'paused' : 'recording';
-        journal.change((db) => updateRide(db, rideId, { state }));
+        journal.change((db) => setRideState(db, rideId, state));
       }
       committed = journal.commit();
     });
@@ -133,8 +133,8 @@ export function runRide(
       void journal.replay();
     },
 
-    /** Stores the end of the log. If that fails, the ride runs on. */
-    async end(endMs?: number) {
+    /** Stores the end of the log: now, unless a time is given. If that fails, the ride runs on. */
+    async end(endMs: number | null) {
       handle((nowMs) => {
         cut(nowMs);
         endMs ??= nowMs;

@@ -6,6 +6,8 @@ export const SAMPLE_INTERVAL_MS = 1000;
 const SHORTEST_FIX_INTERVAL_MS = 750;
 // After a long sleep, time is made up in longer steps, so that the work stays short.
 const MOST_SAMPLES_AT_ONCE = 300;
+// A strap that skips a second has not gone, and the watch must not flicker in.
+const STRAP_GAP_MS = 3000;
 
 export interface Reading extends SensorReading {
   watchHr?: number;
@@ -24,6 +26,7 @@ export function createSampler(startMs: number, { onSample, onLateSample }: Sampl
   let reachedMs = startMs;
   let lastSampleMs = -Infinity;
   let lastFixMs = -Infinity;
+  let lastStrapMs = -Infinity;
 
   function emit(tMs: number, fix: Fix | null) {
     const due: Reading[] = [];
@@ -34,7 +37,7 @@ export function createSampler(startMs: number, { onSample, onLateSample }: Sampl
       tMs,
       fix,
       pressureHpa: combine(due, 'pressureHpa'),
-      hr: combine(due, 'hr') ?? combine(due, 'watchHr'),
+      hr: combine(due, 'hr') ?? (tMs - lastStrapMs > STRAP_GAP_MS ? combine(due, 'watchHr') : null),
       cadenceRpm: combine(due, 'cadenceRpm'),
       powerW: combine(due, 'powerW'),
       wheelM: combine(due, 'wheelM'),
@@ -55,6 +58,7 @@ export function createSampler(startMs: number, { onSample, onLateSample }: Sampl
     nextSampleMs: () => reachedMs + SAMPLE_INTERVAL_MS,
 
     addReading(tMs: number, reading: Reading) {
+      if (reading.hr !== undefined) lastStrapMs = tMs;
       waiting.push({ tMs, reading });
     },
 

@@ -10,6 +10,7 @@ import { createRecorderAtoms } from './recorder-atoms';
 import { controlRideHardware, type HardwareDeps } from './ride-hardware';
 import { currentRideSettings } from './ride-settings';
 import type { RunningRide } from './running-ride';
+import { controlStopAlarm, type StopAlarmDeps } from './stop-alarm-control';
 import { createSummaries, type SummariesDeps } from './summaries';
 import { createWarningAtom } from './warnings';
 
@@ -17,6 +18,7 @@ type Deps = Pick<Basics, 'newId' | 'notices'> &
   CurrentRideDeps &
   GpsDeps &
   HardwareDeps &
+  StopAlarmDeps &
   SummariesDeps;
 
 export async function createRecorder(deps: Deps): Promise<Recorder> {
@@ -28,7 +30,8 @@ export async function createRecorder(deps: Deps): Promise<Recorder> {
   /** Opening and closing a ride take turns. Other commands act the moment they are given. */
   const enqueue = createSerialQueue();
 
-  await current.recover();
+  const wasCutOff = await current.recover();
+  controlStopAlarm(deps, atoms, wasCutOff);
   const gps = controlGps(deps, atoms, (fixes) => current.get()?.addFixes(fixes));
   controlRideHardware(deps, atoms, (pressureHpa) => current.get()?.addReading({ pressureHpa }));
 
@@ -40,14 +43,15 @@ export async function createRecorder(deps: Deps): Promise<Recorder> {
 
   function setPaused(ride: RunningRide, isPaused: boolean) {
     const committed = ride.press(isPaused ? 'pause' : 'resume');
-    current.update({ activity: isPaused ? 'paused' : 'recording', wasCutOff: false });
+    current.update({ activity: isPaused ? 'paused' : 'recording', cutOffMs: null });
     return committed;
   }
 
   const finish = (ride: RunningRide | null, endMs?: number) =>
     enqueue(async () => {
       if (!ride || ride !== current.get()) return;
-      await ride.end(endMs);
+      // A ride that was not resumed after a kill ended there, not on the day the app is next opened.
+      await ride.end(endMs ?? store.get(atoms.statusAtom)?.cutOffMs ?? null);
       current.update({ activity: 'ended' });
       await summaries.settle(ride.rideId).finally(current.close);
     });

@@ -1,4 +1,5 @@
 import { createRideSummarizer } from '@/core/engine/summarizer';
+import { messageOf } from '@/core/errors';
 import { simplify } from '@/core/geo/simplify';
 import type { TrackPoint } from '@/core/ride/ride';
 import type { Queries } from '@/storage/database';
@@ -79,6 +80,10 @@ export function createSummaries(deps: SummariesDeps) {
     try {
       for (let next = await read(); next?.stage === 'ended'; next = await read())
         await summarize(next);
+    } catch (error) {
+      throw new Error(
+        `The ride is kept, and goes into History when you next open the app with storage free. Cause: ${messageOf(error)}`,
+      );
     } finally {
       underWay.delete(rideId);
     }

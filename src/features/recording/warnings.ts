@@ -33,7 +33,7 @@ export function createWarningAtom(
         detail: `It is kept in memory for now. Free up storage and leave the app running. Cause: ${failure}`,
       };
     }
-    if (status.wasCutOff) return CUT_OFF;
+    if (status.cutOffMs !== null) return CUT_OFF;
     if (status.activity !== 'recording') return null;
     if (get(permissionAtom) === 'denied') return NO_PERMISSION;
     const trouble = get(troubleAtom);

@@ -1,6 +1,8 @@
-export type Row<Column extends string> = Record<Column, number | null>;
+type Row<Column extends string> = Record<Column, number | null>;
 
 const FORMAT_VERSION = 1;
+// Beyond this a difference is no longer exact. Such a value, like NaN, is stored as none.
+const MOST_STEPS = 2 ** 50;
 
 /**
  * A compact form for rows of slowly changing numbers. `scales` gives each column's steps per unit.
@@ -17,7 +19,10 @@ export function packedRows<Column extends string>(scales: Record<Column, number>
     for (const row of rows) {
       let present = 0;
       for (let index = 0; index < columns.length; index++) {
-        if (Number.isFinite(row[columns[index]!])) present |= 1 << index;
+        const value = row[columns[index]!];
+        if (typeof value === 'number' && Math.abs(value * steps[index]!) < MOST_STEPS) {
+          present |= 1 << index;
+        }
       }
       writeVarint(bytes, present);
       for (let index = 0; present > 0; index++, present >>= 1) {

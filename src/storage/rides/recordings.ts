@@ -3,7 +3,7 @@ import type { Queries } from '../database';
 import { recordings, removedRides, rides } from '../schema/rides';
 
 type NewRide = typeof rides.$inferInsert;
-export type RecordingChange = Partial<typeof recordings.$inferInsert>;
+type RecordingChange = Partial<typeof recordings.$inferInsert>;
 export type Recording = Awaited<ReturnType<typeof listRecordings>>[number];
 
 function selectRecordings(db: Queries) {
@@ -35,6 +35,16 @@ export async function updateRide(db: Queries, rideId: string, change: Partial<Ne
 
 export async function updateRecording(db: Queries, rideId: string, change: RecordingChange) {
   await db.update(recordings).set(change).where(eq(recordings.rideId, rideId));
+}
+
+export async function setRideState(
+  db: Queries,
+  rideId: string,
+  state: 'recording' | 'paused',
+  cutOffMs: number | null = null,
+) {
+  await updateRide(db, rideId, { state });
+  await updateRecording(db, rideId, { cutOffMs });
 }
 
 /** Asks for a summary. Of two finishes, the phone's and the watch's, the later one counts. */

@@ -57,6 +57,8 @@ export const recordings = sqliteTable(
     zeroAtMs: integer().notNull(),
     /** The ride time of the finish. */
     endMs: integer(),
+    /** Where a kill stopped the recording, until the rider resumes. */
+    cutOffMs: integer(),
     autoSegmentsUnlocked: integer({ mode: 'boolean' }).notNull().default(false),
     importedCount: integer().notNull().default(0),
     importedUntilMs: integer(),
