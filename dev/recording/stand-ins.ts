@@ -59,7 +59,7 @@ export function createRecordingStandIns(world: World) {
     });
     measure();
   }
-  let followed = '';
+  let followed: string | null = null;
   function followPower() {
     const power = scripted.get() ? 'off' : location.power.get();
     if (power === followed) return;
@@ -68,8 +68,11 @@ export function createRecordingStandIns(world: World) {
     rider.setRiding(power === 'precise');
     if (power !== 'off') tick();
   }
-  // A moment later, so that the rider does not notice a restart.
-  const followPowerSoon = () => void world.clock.after(0, followPower);
+  function followPowerSoon() {
+    // A restart in a tunnel, off and on within a moment, must not hold the rider up.
+    if (gpsSignal.get() !== 'lost') followed = null;
+    world.clock.after(0, followPower);
+  }
   if (location.power.get() !== 'off') followPowerSoon();
   location.power.subscribe(followPowerSoon);
   scripted.subscribe(followPower);

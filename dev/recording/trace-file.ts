@@ -8,7 +8,7 @@ const LONGEST_TRACE_S = 1000 * 3600;
 const ASSUMED_ACCURACY_M = 5;
 
 const LIMITS = {
-  t: [0, LONGEST_TRACE_S],
+  t: [-LONGEST_TRACE_S, LONGEST_TRACE_S],
   lat: [-90, 90],
   lon: [-180, 180],
   altM: [-1e5, 1e5],
@@ -35,7 +35,8 @@ export function parseTrace(text: string): TraceRow[] {
   const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { delimiter: ',' });
   if (errors[0]) throw new Error(`Line ${(errors[0].row ?? 0) + 1}: ${errors[0].message}.`);
 
-  const rows: TraceRow[] = [];
+  // By their text, so that a repeated line counts once.
+  const rows = new Map<string, TraceRow>();
   let header: string[] | undefined;
   for (const [index, line] of data.entries()) {
     const cells = line.map((cell) => cell.trim());
@@ -51,12 +52,14 @@ export function parseTrace(text: string): TraceRow[] {
     }
     if (cells.length !== header.length)
       fail(`it has ${cells.length} cells, and the header ${header.length}`);
-    const row = readRow((column) => cells[header!.indexOf(column)] ?? '', fail);
-    if (row.tMs < (rows.at(-1)?.tMs ?? 0)) fail('t is earlier than on the line before');
-    rows.push(row);
+    rows.set(
+      cells.join(),
+      readRow((column) => cells[header!.indexOf(column)] ?? '', fail),
+    );
   }
-  if (rows.length === 0) throw new Error('The trace has no rows.');
-  return rows;
+  const sinceStart = [...rows.values()].filter(({ tMs }) => tMs >= 0);
+  if (sinceStart.length === 0) throw new Error('The trace has no rows.');
+  return sinceStart.sort((a, b) => a.tMs - b.tMs);
 }
 
 function readRow(cell: (column: string) => string, fail: (cause: string) => never): TraceRow {

@@ -43,6 +43,7 @@ CREATE TABLE `recordings` (
 	`stage` text NOT NULL,
 	`zeroAtMs` integer NOT NULL,
 	`endMs` integer,
+	`cutOffMs` integer,
 	`autoSegmentsUnlocked` integer DEFAULT false NOT NULL,
 	`importedCount` integer DEFAULT 0 NOT NULL,
 	`importedUntilMs` integer,
