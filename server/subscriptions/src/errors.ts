@@ -1,0 +1,6 @@
+/** The root cause in one line. Whole errors are never logged: clients attach tokens to them. */
+export function causeOf(error: unknown): string {
+  if (error instanceof AggregateError) return causeOf(error.errors[0]);
+  if (!(error instanceof Error)) return String(error);
+  return error.cause instanceof Error ? causeOf(error.cause) : error.message;
+}

@@ -1,0 +1,17 @@
+import { readConfig } from './config';
+import { causeOf } from './errors';
+import { createServer } from './server';
+
+/** Runs the server as this process. A signal lets the requests under way finish, then ends it. */
+export async function serve(send: typeof fetch): Promise<void> {
+  try {
+    const config = readConfig(process.env);
+    const app = await createServer(config, send);
+    const stop = () => void app.close();
+    process.once('SIGTERM', stop).once('SIGINT', stop);
+    await app.listen(config.address);
+  } catch (error) {
+    console.error(`The subscriptions server cannot start: ${causeOf(error)}`);
+    process.exit(1);
+  }
+}
