@@ -14,10 +14,7 @@ const WORKBENCH = { origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/ };
 const changeSchema = z.object({ state: z.enum(SUBSCRIPTION_STATES) });
 
 /** The real subscriptions server, and a stand-in App Store from which the workbench buys. */
-export async function startSubscriptionServers(
-  databaseUrl: string,
-  ports = { server: 0, store: 0 },
-) {
+export async function startSubscriptionServers(databaseUrl: string, port = 0) {
   const store = Fastify({ forceCloseConnections: true });
   await store.register(cors, WORKBENCH);
   const apple = await addAppStore(store);
@@ -30,12 +27,12 @@ export async function startSubscriptionServers(
     await server.inject().post(NOTIFICATIONS_PATH).body({ signedPayload: notification });
     return receipt;
   });
-  const storeUrl = await store.listen({ host: LOOPBACK, port: ports.store });
+  const storeUrl = await store.listen({ host: LOOPBACK, port: 0 });
 
   const config = readConfig({ ...apple.env, DATABASE_URL: databaseUrl, LOG_LEVEL: 'warn' });
   const server = await createServer(config, sendToStandIns(storeUrl));
   await server.register(cors, WORKBENCH);
-  const serverUrl = await server.listen({ host: LOOPBACK, port: ports.server });
+  const serverUrl = await server.listen({ host: LOOPBACK, port });
 
   return {
     urls: { serverUrl, storeUrl } satisfies SubscriptionServers,

@@ -1,5 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
-import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyError, type FastifyInstance } from 'fastify';
 import * as z from 'zod/mini';
 import { createAppStore } from './app-store';
 import type { Config } from './config';
@@ -21,7 +21,7 @@ export async function createServer(config: Config, send: typeof fetch): Promise<
   const app = Fastify({
     logger: { level: config.logLevel },
     // Those lines would hold riders' addresses.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustedProxies,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: 15_000,
