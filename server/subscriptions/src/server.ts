@@ -37,6 +37,10 @@ export async function createServer(config: Config, send: typeof fetch): Promise<
   };
   const ledger = await openLedger(config.databaseUrl, warn('Lost a database connection'));
   app.addHook('onClose', ledger.close);
+  // A connection kept alive after its last reply would hold up a shutdown.
+  app.addHook('onSend', async (_, reply) => {
+    if (!app.server.listening) reply.header('connection', 'close');
+  });
 
   app.setErrorHandler<FastifyError>((error, request, reply) => {
     if (error.statusCode && error.statusCode < 500) {

@@ -1,4 +1,5 @@
 import type { Clock } from '@/core/clock';
+import { withTimeout } from '@/core/with-timeout';
 import type { ProPlatform } from '@/features/pro/platform';
 import { ENTITLEMENT_PATH, entitlementSchema } from '../../../server/subscriptions/src/contract';
 
@@ -10,20 +11,15 @@ export function createReceiptVerifier(
   clock: Clock,
 ): ProPlatform['verifyReceipt'] {
   if (!serverUrl) return null;
-  return async (receipt) => {
-    const controller = new AbortController();
-    const cancelTimeout = clock.after(TIMEOUT_MS, () => controller.abort());
-    try {
+  return (receipt) =>
+    withTimeout(clock, TIMEOUT_MS, async (signal) => {
       const response = await send(serverUrl.replace(/\/$/, '') + ENTITLEMENT_PATH, {
         method: 'POST',
         headers: { 'content-type': 'application/json' },
         body: JSON.stringify(receipt),
-        signal: controller.signal,
+        signal,
       });
       if (!response.ok) throw new Error(`The subscriptions server answered ${response.status}.`);
       return entitlementSchema.parse(await response.json());
-    } finally {
-      cancelTimeout();
-    }
-  };
+    });
 }
