@@ -7,6 +7,7 @@ export const FAULTS = {
   Working: 'none',
   'Server errors': 'serverError',
   'Over its rate limit': 'rateLimit',
+  'Never answers': 'hang',
   'Replies get lost': 'lostReply',
   'Slow to process': 'slow',
   'Rejects files': 'rejectFiles',

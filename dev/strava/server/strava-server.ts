@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { CONTROL_PATH, type Command, type Fault, type ServerState } from '../controls';
 import { createOAuth } from './oauth';
 import { createRateCounter } from './rate-counter';
@@ -71,10 +72,14 @@ export function createStravaServer(nowMs: () => number = Date.now) {
     }
   }
 
-  const send: typeof fetch = async (...input) => {
-    const request = new Request(...input);
+  const send: typeof fetch = async (input, init) => {
+    const request = new Request(input, init);
     const url = new URL(request.url);
     const call = `${request.method} ${url.pathname.replace(/\/\d+$/, '/:id')}`;
+    if (fault === 'hang' && call.includes('/api/')) {
+      await once(init?.signal ?? request.signal, 'abort');
+      throw new TypeError('Aborted');
+    }
     const response = await route(call, request, url);
     requests.push({ call, atMs: nowMs(), status: response.status });
     if (fault === 'lostReply' && response.status === 201) throw new TypeError('Connection lost');

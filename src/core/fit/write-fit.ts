@@ -1,4 +1,4 @@
-import type { FinishedRide, Pause, TrackPoint } from '../ride/ride';
+import type { Pause, Ride, RideResult, TrackPoint } from '../ride/ride';
 import type { SegmentTotals } from '../ride/totals';
 import { createFitEncoder } from './encoder';
 import {
@@ -14,7 +14,12 @@ import {
 
 /** A ride as a FIT activity file, in pieces. The work for each piece of `track` is done at once. */
 export async function* writeFit(
-  { ride, totals, segments, pauses }: FinishedRide,
+  {
+    ride,
+    totals,
+    segments,
+    pauses,
+  }: RideResult & { ride: Pick<Ride, 'startedAt' | 'utcOffsetMin'> },
   track: AsyncIterable<TrackPoint[]>,
 ): AsyncIterable<Uint8Array> {
   const profile = activityProfile(Date.parse(ride.startedAt));

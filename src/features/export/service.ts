@@ -2,7 +2,6 @@ import { collectBytes } from '@/core/bytes';
 import { writeFit } from '@/core/fit/write-fit';
 import { writeGpx } from '@/core/gpx/write-gpx';
 import { createSerialQueue } from '@/core/serial-queue';
-import type { Basics } from '../basics';
 import type { RideLibrary } from '../rides/ride-library';
 import { safeFileName } from './file-name';
 import type { ExportPlatform, OutgoingFile, SharedFile } from './platform';
@@ -13,9 +12,9 @@ export type ExportService = Awaited<ReturnType<typeof createExportService>>;
 const WRITERS = { fit: writeFit, gpx: writeGpx };
 const MIME_TYPES = { fit: 'application/vnd.ant.fit', gpx: 'application/gpx+xml', png: 'image/png' };
 
-type Needs = Pick<Basics, 'clock'> & ExportPlatform & { rides: RideLibrary };
+type Needs = ExportPlatform & { rides: RideLibrary };
 
-export async function createExportService({ clock, rides, shareSheet }: Needs) {
+export async function createExportService({ rides, shareSheet }: Needs) {
   const inTurn = createSerialQueue();
 
   // A file that cannot be deleted now goes with the next one, or when the system clears caches.
@@ -34,11 +33,8 @@ export async function createExportService({ clock, rides, shareSheet }: Needs) {
     return finished;
   }
 
-  async function* pacedTrack(rideId: string) {
-    for await (const points of rides.track(rideId)) {
-      yield points;
-      await clock.breathe();
-    }
+  async function* wholeTrack(rideId: string) {
+    yield* rides.track(rideId);
     // The track of a ride deleted meanwhile ends early, and must not pass for the whole.
     await findRide(rideId);
   }
@@ -51,11 +47,11 @@ export async function createExportService({ clock, rides, shareSheet }: Needs) {
       if (format === 'gpx' && finished.lines.length === 0) {
         throw new Error('GPX needs positions, and this ride has none. Export it as FIT.');
       }
-      await offer(finished.ride.name, format, WRITERS[format](finished, pacedTrack(rideId)));
+      await offer(finished.ride.name, format, WRITERS[format](finished, wholeTrack(rideId)));
     },
 
     async rideBytes(rideId: string, format: RideFormat) {
-      return collectBytes(WRITERS[format](await findRide(rideId), pacedTrack(rideId)));
+      return collectBytes(WRITERS[format](await findRide(rideId), wholeTrack(rideId)));
     },
   };
 }
