@@ -36,7 +36,7 @@ export async function showPage(app: App, name: string): Promise<void> {
   const seen: string[] = [];
   for (;;) {
     const title = (await pageTitle(app).getAttribute('aria-label'))!;
-    if (title.startsWith(`${name}, page`)) return pageAtRest(app);
+    if (title.startsWith(`${name}, page`)) return waitForPageTransition(app);
     expect(seen, `a page named ${name}`).not.toContain(title);
     seen.push(title);
     // With the keyboard, because a notice may lie over the button.
@@ -45,7 +45,36 @@ export async function showPage(app: App, name: string): Promise<void> {
   }
 }
 
-export async function pageAtRest(app: App): Promise<void> {
-  const page = app.screen.getByRole('region', { name: / page$/ });
-  await expect(page).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
+function getCurrentPage(app: App): Locator {
+  return app.screen.getByRole('region', { name: / page$/ });
+}
+
+async function waitForPageTransition(app: App): Promise<void> {
+  await expect(getCurrentPage(app)).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
+}
+
+/** A swipe to the left shows the next page. */
+export async function swipePage(app: App, direction: 'left' | 'right'): Promise<void> {
+  await waitForPageTransition(app);
+  await dragElement(getCurrentPage(app), { deltaXPt: direction === 'left' ? -160 : 160 });
+}
+
+/** Drags from the center of `source` to the center of `target`, or by a horizontal offset. */
+export async function dragElement(
+  source: Locator,
+  target: Locator | { deltaXPt: number },
+): Promise<void> {
+  const { mouse } = source.page();
+  await source.hover();
+  const start = await getCenter(source);
+  const end =
+    'deltaXPt' in target ? { ...start, x: start.x + target.deltaXPt } : await getCenter(target);
+  await mouse.down();
+  await mouse.move(end.x, end.y, { steps: 8 });
+  await mouse.up();
+}
+
+async function getCenter(element: Locator) {
+  const { x, y, width, height } = (await element.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
 }
