@@ -17,10 +17,11 @@ export type StandInPhone = ReturnType<typeof createStandInPhone>;
 
 /** The app's real adapters over stand-in libraries, with the knobs that drive them. */
 export function createStandInPhone(world: World, host: Host) {
+  const recording = createRecordingStandIns(world);
   const parts = {
     basics: createBasicStandIns(world, host),
-    recording: createRecordingStandIns(world),
-    watch: createWatchStandIns(world),
+    recording,
+    watch: createWatchStandIns(world, recording.rider),
     sensors: createSensorsStandIns(world),
     health: createHealthStandIns(world),
     pro: createProStandIns(world),

@@ -6,11 +6,11 @@ import type { World } from '../world';
 
 export type Session = ReturnType<typeof createSession>;
 
-/** The phone's end of WatchConnectivity. Whatever plays the watch takes the other end. */
+/** The phone's end of WatchConnectivity. A stand-in watch or a test drives the other end. */
 export function createSession(world: World) {
   const paired = world.remember('watch.paired', false);
   const reachable = createKnob(false);
-  /** The application context, for as long as the watch has not taken it. */
+  /** The application context, until it is delivered. */
   const context = world.remember<string | null>('watch.context', null);
   const toWatch = mitt<{ message: string; open: void }>();
   const events = mitt<Record<string, unknown>>();
@@ -49,7 +49,7 @@ export function createSession(world: World) {
         },
       },
     },
-    receivedFiles: () => [...inbox].map(inboxFile),
+    listReceivedFiles: () => [...inbox].map(inboxFile),
     async startCyclingOnWatch() {
       toWatch.emit('open');
       return true;
@@ -64,7 +64,7 @@ export function createSession(world: World) {
     toWatch,
     deliverMessage: (json: string) => events.emit('message', { json }),
     deliverFile(name: string, text: string) {
-      // The library cannot copy a file over one that is still in its folder.
+      // The library fails to copy a file whose name already exists in its inbox directory.
       if (inbox.has(name)) return;
       inbox.set(name, Uint8Array.from(utf8(text)));
       events.emit('file-received', [{ url: `file:///documents/FilesReceived/${name}` }]);

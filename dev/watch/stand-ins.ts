@@ -3,28 +3,28 @@ import { clamp } from '@/core/math';
 import type { WatchPlatform } from '@/features/watch/platform';
 import { createWatchLink } from '@/platform/watch/watch-link';
 import { createKnob } from '../memory';
-import { createRider, type Rider } from '../recording/rider';
+import type { Rider } from '../recording/rider';
 import type { World } from '../world';
 import { createSession } from './session';
 import { describeRide } from './watch-display';
-import { WatchModel, type Radio } from './watch-model';
+import { WatchModel, type Transport } from './watch-model';
 
-/** A workout session measures about this often. */
-const HEART_RATE_EVERY_S = 5;
+/** The approximate sampling interval of a workout session. */
+const HEART_RATE_INTERVAL_S = 5;
 
 /** A watch on the demo rider's wrist, unpaired at first, and the phone's link to it. */
-export function createWatchStandIns(world: World, rider: Rider = createRider(world)) {
+export function createWatchStandIns(world: World, rider: Rider) {
   const { clock } = world;
   const session = createSession(world);
-  const inReach = world.remember('watch.inReach', true);
+  const inRange = world.remember('watch.inRange', true);
   const running = world.remember('watch.running', true);
   /** A steady heart rate, or `natural`: it follows the hills. */
-  const pulse = world.remember<number | 'natural'>('watch.pulse', 'natural');
-  const isLinked = () => session.paired.get() && inReach.get();
-  const soon = (run: () => void) => void clock.after(0, run);
+  const heartRate = world.remember<number | 'natural'>('watch.heartRate', 'natural');
+  const isLinked = () => session.paired.get() && inRange.get();
+  const defer = (run: () => void) => void clock.after(0, run);
 
-  const radio: Radio = {
-    send: (json) => soon(() => session.deliverMessage(json)),
+  const transport: Transport = {
+    send: (json) => defer(() => session.deliverMessage(json)),
     transfer(name, read) {
       if (isLinked()) session.deliverFile(name, read());
     },
@@ -32,24 +32,24 @@ export function createWatchStandIns(world: World, rider: Rider = createRider(wor
   /** The running watch app. The phone app's own restarts leave it as it was. */
   const app = createKnob<WatchModel | null>(null);
   let cancelTick: Cancel | undefined;
-  let ticks = 0;
+  let tickCount = 0;
 
   function launch(wasKilled: boolean) {
-    const model = new WatchModel(world, radio);
+    const model = new WatchModel(world, transport);
     if (wasKilled) model.recoverFromKill();
     model.revision.subscribe(() => {
-      const hasWork = model.sensors !== 'off' || (model.owesPhone && isLinked());
+      const hasWork = model.sensorMode !== 'off' || (model.hasPendingData && isLinked());
       if (hasWork) cancelTick ??= clock.after(1000, () => tick(model));
     });
     app.set(model);
-    followLink();
+    updateReachability();
   }
 
   function kill() {
     cancelTick?.();
     cancelTick = undefined;
     app.set(null);
-    followLink();
+    updateReachability();
   }
 
   function tick(model: WatchModel) {
@@ -57,39 +57,39 @@ export function createWatchStandIns(world: World, rider: Rider = createRider(wor
     const ride = describeRide(model);
     if (ride?.owner === 'watch' && !ride.isPaused) rider.rideOneSecond();
     const { speedMps } = rider.progress.get();
-    if (model.sensors === 'heartRateAndGps') {
+    if (model.sensorMode === 'heartRateAndGps') {
       model.record({ type: 'fix', fix: { ...rider.place(), speedMps, hAccM: 5, vAccM: 4 } });
     }
-    if (ride && ticks++ % HEART_RATE_EVERY_S === 0) {
+    if (ride && tickCount++ % HEART_RATE_INTERVAL_S === 0) {
       const isResting = ride.isPaused || speedMps === 0;
       const naturalBpm = isResting ? 104 : clamp(136 + 5 * rider.gradePercent(), 112, 182);
-      const bpm = pulse.get();
+      const bpm = heartRate.get();
       model.record({ type: 'hr', bpm: bpm === 'natural' ? Math.round(naturalBpm) : bpm });
     }
     model.tick();
   }
 
-  function followLink() {
+  function updateReachability() {
     session.reachable.set(isLinked() && running.get());
     app.get()?.setReachable(isLinked());
-    takeContext();
+    deliverContext();
   }
 
-  function takeContext() {
+  function deliverContext() {
     const json = session.context.get();
     if (json === null || !isLinked() || !running.get()) return;
     session.context.set(null);
     app.get()?.receive(json);
   }
 
-  session.paired.subscribe(followLink);
-  inReach.subscribe(followLink);
+  session.paired.subscribe(updateReachability);
+  inRange.subscribe(updateReachability);
   running.subscribe((isRunning) => (isRunning ? launch(true) : kill()));
-  session.context.subscribe((json) => json && soon(takeContext));
-  session.toWatch.on('message', (json) => isLinked() && soon(() => app.get()?.receive(json)));
+  session.context.subscribe((json) => json && defer(deliverContext));
+  session.toWatch.on('message', (json) => isLinked() && defer(() => app.get()?.receive(json)));
   session.toWatch.on('open', () => {
     if (!isLinked()) return;
-    soon(() => {
+    defer(() => {
       running.set(true);
       app.get()?.expectRide();
     });
@@ -100,5 +100,5 @@ export function createWatchStandIns(world: World, rider: Rider = createRider(wor
   const platform: WatchPlatform = {
     watchLink: isIphone ? createWatchLink(session.libraries) : null,
   };
-  return { platform, session, paired: session.paired, inReach, running, pulse, app };
+  return { platform, session, paired: session.paired, inRange, running, heartRate, app };
 }

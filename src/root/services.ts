@@ -83,6 +83,7 @@ export async function startServices(platform: Platform) {
 
   announceSplits(services);
   services.recorder.saveEndedRides();
+  services.watch.startSync();
   return services;
 }
 

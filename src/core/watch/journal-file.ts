@@ -1,13 +1,13 @@
 import { emptySample, type LogEntry } from '../ride/log';
 import {
-  decode,
-  journalHeadSchema,
+  decodeJson,
+  journalHeaderSchema,
   journalRecordSchema,
-  type JournalHead,
+  type JournalHeader,
   type JournalRecord,
 } from './protocol';
 
-export function logEntryOf(record: JournalRecord, startedAtMs: number): LogEntry | null {
+export function toLogEntry(record: JournalRecord, startedAtMs: number): LogEntry | null {
   const tMs = Date.parse(record.t) - startedAtMs;
   if (tMs < 0) return null;
   if (record.type === 'hr') return { ...emptySample(tMs), hr: record.bpm };
@@ -20,36 +20,36 @@ export function logEntryOf(record: JournalRecord, startedAtMs: number): LogEntry
     : { kind: action, tMs };
 }
 
-/** Turns the file of a ride that the watch recorded alone into a ride log, piece by piece. */
+/** Parses the journal file of a watch-owned ride into log entries, chunk by chunk. */
 export function createJournalReader() {
   const entries: LogEntry[] = [];
-  let head: JournalHead | undefined;
-  let unfinishedLine = '';
+  let header: JournalHeader | undefined;
+  let partialLine = '';
 
   function readLine(line: string) {
-    head ??= decode(journalHeadSchema, line);
-    // Besides records there are later heads, and lines that a kill cut short.
-    const record = decode(journalRecordSchema, line);
-    const entry = head && record && logEntryOf(record, Date.parse(head.startedAt));
-    if (entry) insert(entries, entry);
+    header ??= decodeJson(journalHeaderSchema, line);
+    // Repeated headers and lines truncated by a kill do not decode, and are skipped.
+    const record = decodeJson(journalRecordSchema, line);
+    const entry = header && record && toLogEntry(record, Date.parse(header.startedAt));
+    if (entry) insertEntry(entries, entry);
   }
 
   return {
-    read(piece: string): void {
-      const lines = (unfinishedLine + piece).split('\n');
-      unfinishedLine = lines.pop()!;
+    read(chunk: string): void {
+      const lines = (partialLine + chunk).split('\n');
+      partialLine = lines.pop()!;
       lines.forEach(readLine);
     },
-    end(): { head: JournalHead; entries: LogEntry[] } {
-      readLine(unfinishedLine);
-      if (head && entries.at(-1)?.kind === 'finish') return { head, entries };
+    end(): { header: JournalHeader; entries: LogEntry[] } {
+      readLine(partialLine);
+      if (header && entries.at(-1)?.kind === 'finish') return { header, entries };
       throw new Error('Its file arrived incomplete.');
     },
   };
 }
 
-/** Keeps time order and one sample a second. A fix is written a moment after it was taken. */
-function insert(entries: LogEntry[], entry: LogEntry): void {
+/** Keeps `entries` sorted by `tMs`, and merges samples that fall in the same second. */
+function insertEntry(entries: LogEntry[], entry: LogEntry): void {
   let index = entries.length;
   while (index > 0 && entries[index - 1]!.tMs > entry.tMs) index--;
   for (const other of [entries[index - 1], entries[index]]) {

@@ -6,23 +6,23 @@ import type { Measure } from '../units';
 
 // docs/watch-protocol.md explains these messages, and targets/watch/Core/Messages.swift mirrors them.
 
-/** A press that takes longer to arrive would surprise the rider. Finish and discard never expire. */
-export const COMMAND_LIFE_MS = 15_000;
+/** The phone ignores older commands, except `finish` and `discard`, which never expire. */
+export const COMMAND_TTL_MS = 15_000;
 
-/** No message takes this long, so a greater difference in time means that a clock was changed. */
-export const CLOCK_CHANGE_MS = 120_000;
+/** Exceeds any message latency, so a larger time difference indicates a wall-clock change. */
+export const CLOCK_CHANGE_THRESHOLD_MS = 120_000;
 
-const stamp = { seq: z.int(), t: z.iso.datetime() };
+const recordFields = { seq: z.int(), t: z.iso.datetime() };
 
 export const journalRecordSchema = z.discriminatedUnion('type', [
-  z.object({ ...stamp, type: z.literal('hr'), bpm: z.int() }),
+  z.object({ ...recordFields, type: z.literal('hr'), bpm: z.int() }),
   z.object({
-    ...stamp,
+    ...recordFields,
     type: z.literal('cmd'),
     action: z.enum(['start', 'pause', 'resume', 'lap', 'finish', 'discard', 'leave']),
   }),
   z.object({
-    ...stamp,
+    ...recordFields,
     type: z.literal('fix'),
     fix: z.object({
       lat: z.number(),
@@ -35,7 +35,7 @@ export const journalRecordSchema = z.discriminatedUnion('type', [
   }),
 ]);
 
-export const journalHeadSchema = z.object({
+export const journalHeaderSchema = z.object({
   rideId: z.string(),
   startedAt: z.iso.datetime(),
   utcOffsetMin: z.int(),
@@ -43,7 +43,7 @@ export const journalHeadSchema = z.object({
 
 const editSchema = z.discriminatedUnion('type', [
   z.object({ seq: z.int(), type: z.literal('units'), units: settingsSchema.shape.units }),
-  // Slots are checked when they are applied, so that a bad one holds up no heart rate.
+  // Slots are validated when applied, so that an invalid slot does not block the journal.
   z.object({
     seq: z.int(),
     type: z.literal('page'),
@@ -52,10 +52,10 @@ const editSchema = z.discriminatedUnion('type', [
   }),
 ]);
 
-/** The one message that the watch sends. It repeats all that the phone has not acknowledged. */
+/** The watch's only message type. It repeats every unacknowledged edit and record. */
 export const syncSchema = z.object({
   type: z.literal('sync'),
-  seen: z.object({ setup: z.int(), values: z.int() }),
+  received: z.object({ setup: z.int(), values: z.int() }),
   edits: z.array(editSchema),
   journal: z.optional(
     z.object({
@@ -69,7 +69,7 @@ export const syncSchema = z.object({
 
 export type JournalRecord = z.infer<typeof journalRecordSchema>;
 export type Action = Extract<JournalRecord, { type: 'cmd' }>['action'];
-export type JournalHead = z.infer<typeof journalHeadSchema>;
+export type JournalHeader = z.infer<typeof journalHeaderSchema>;
 export type Edit = z.infer<typeof editSchema>;
 export type Sync = z.infer<typeof syncSchema>;
 export type Batch = NonNullable<Sync['journal']>;
@@ -79,9 +79,9 @@ export interface Setup extends Pick<Settings, 'units' | 'hrMax' | 'autoSegment'>
   zoneColors: readonly string[];
   pages: { id: string; name: string; slots: DataSlot[] }[];
   fieldGroups: { title: string; fields: { type: FieldType; label: string; scoped: boolean }[] }[];
-  /** Acknowledges the watch's edits up to this one. */
+  /** Acknowledges the watch's edits up to this `seq`. */
   editSeq: number;
-  /** Acknowledges rides that the watch recorded alone. */
+  /** Acknowledges the journal files of watch-owned rides. */
   storedRideIds: string[];
 }
 
@@ -95,14 +95,14 @@ export interface WatchValue extends Measure {
   zone?: number;
 }
 
-export type PhoneNews =
+export type PhonePayload =
   | ({ type: 'setup' } & Setup)
   | ({ type: 'status' } & Status)
   | { type: 'values'; rideId: string; values: Record<string, WatchValue> };
 
-export type PhoneMessage = PhoneNews & { seq: number };
+export type PhoneMessage = PhonePayload & { seq: number };
 
-export function slotKey({ fieldType, scope }: DataSlot): string {
+export function getSlotKey({ fieldType, scope }: DataSlot): string {
   return `${fieldType}.${scope}`;
 }
 
@@ -110,8 +110,8 @@ export function closesJournal(record: JournalRecord): boolean {
   return record.type === 'cmd' && ['finish', 'discard', 'leave'].includes(record.action);
 }
 
-/** Gives undefined for text that is not JSON of that shape. */
-export function decode<T>(schema: z.ZodMiniType<T>, json: string): T | undefined {
+/** Returns undefined if `json` is malformed or does not match `schema`. */
+export function decodeJson<T>(schema: z.ZodMiniType<T>, json: string): T | undefined {
   try {
     return schema.safeParse(JSON.parse(json)).data;
   } catch {

@@ -1,19 +1,19 @@
 import type { Clock } from '@/core/clock';
-import type { PhoneNews } from '@/core/watch/protocol';
+import type { PhonePayload } from '@/core/watch/protocol';
 import type { WatchLink } from './platform';
 
 export type Channel = ReturnType<typeof createChannel>;
 
-/** Numbers the phone's messages. Each method gives the number that it used. */
+/** Adds a sequence number to the phone's messages. Each method returns the `seq` it used. */
 export function createChannel(link: WatchLink, clock: Clock) {
   let seq = 0;
 
-  const numbered = (deliver: (json: string) => void) => (news: PhoneNews) => {
-    // Following the clock keeps the numbers rising from one launch to the next, with nothing stored.
+  const withSeq = (deliver: (json: string) => void) => (payload: PhonePayload) => {
+    // Deriving `seq` from the wall clock keeps it increasing across launches without storage.
     seq = Math.max(seq + 1, clock.nowMs());
-    deliver(JSON.stringify({ ...news, seq }));
+    deliver(JSON.stringify({ ...payload, seq }));
     return seq;
   };
 
-  return { send: numbered(link.send), post: numbered(link.post) };
+  return { send: withSeq(link.send), updateContext: withSeq(link.updateContext) };
 }

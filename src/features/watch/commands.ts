@@ -1,8 +1,8 @@
 import { isShortRide } from '@/core/ride/totals';
-import { COMMAND_LIFE_MS, type Action } from '@/core/watch/protocol';
+import { COMMAND_TTL_MS, type Action } from '@/core/watch/protocol';
 import type { WatchContext } from './context';
 
-/** Gives a function that carries out a press made on the watch `ageMs` ago, if it still applies. */
+/** Returns a function that runs a watch command issued `ageMs` ago, if it still applies. */
 export function createCommandRunner({ store, clock, recorder }: WatchContext) {
   const launchedAtMs = clock.steadyMs();
 
@@ -12,15 +12,15 @@ export function createCommandRunner({ store, clock, recorder }: WatchContext) {
   }
 
   return async (rideId: string, action: Action, ageMs: number): Promise<void> => {
-    const isFresh = Math.abs(ageMs) <= COMMAND_LIFE_MS;
-    // After a refusal the watch sees no ride on the phone, and records by itself.
+    const isFresh = Math.abs(ageMs) <= COMMAND_TTL_MS;
+    // If `start` fails, the acknowledgement has no ride and the watch takes ownership.
     if (action === 'start' && isFresh) return recorder.start(rideId).catch(() => undefined);
     if (store.get(recorder.rideAtom)?.id !== rideId) return;
-    // A ride that has grown since the watch called it short is kept.
+    // A ride that is no longer short when `discard` arrives is saved instead.
     if (action === 'discard' && isShort()) return recorder.discard();
     if (action === 'finish' || action === 'discard') return recorder.finish();
     if (!isFresh) return;
-    // Only a lap does harm twice, and one from before this launch may have been counted.
+    // `lap` is not idempotent, and one issued before this launch may already have been applied.
     const isNewLap = action === 'lap' && ageMs < clock.steadyMs() - launchedAtMs;
     if (action === 'pause' || action === 'resume' || isNewLap) {
       await recorder.cancelFinish();

@@ -5,22 +5,22 @@ import type { Recorder } from '../recording/recorder';
 import type { RideSettingsDeps } from '../recording/ride-settings';
 import type { RideLibrary } from '../rides/ride-library';
 import type { Channel } from './channel';
-import type { Debts } from './debts';
+import type { PendingReadings } from './pending-readings';
 import type { WatchLink, WatchPlatform } from './platform';
-import type { Receipts } from './receipts';
+import type { Acknowledgements } from './acknowledgements';
 
-export interface WatchNeeds extends Basics, WatchPlatform, RideSettingsDeps {
+export interface WatchDeps extends Basics, WatchPlatform, RideSettingsDeps {
   recorder: Recorder;
   rides: RideLibrary;
   pages: PagesService;
 }
 
 /** What the parts of the watch service share. */
-export interface WatchContext extends WatchNeeds {
+export interface WatchContext extends WatchDeps {
   link: WatchLink;
   channel: Channel;
-  receipts: Receipts;
-  debts: Debts;
+  acknowledgements: Acknowledgements;
+  pendingReadings: PendingReadings;
   pairedAtom: Atom<boolean>;
   reachableAtom: Atom<boolean>;
 }

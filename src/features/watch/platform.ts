@@ -1,6 +1,6 @@
-/** The file of a ride that the watch recorded alone. It is a copy: the watch keeps its own. */
+/** A copy of the journal file of a watch-owned ride. The watch keeps the original. */
 export interface ReceivedLog {
-  pieces(): Iterable<string>;
+  readChunks(): Iterable<string>;
   remove(): void;
 }
 
@@ -10,11 +10,11 @@ export interface WatchLink {
   trackReachable(listener: (reachable: boolean) => void): Promise<void>;
   onMessage(listener: (json: string) => void): void;
   onLogReceived(listener: () => void): void;
-  /** Arrives at once or not at all. */
+  /** Delivered immediately or dropped. */
   send(json: string): void;
-  /** Arrives when the watch app next runs, unless a later one replaces it. */
-  post(json: string): void;
-  receivedLogs(): ReceivedLog[];
+  /** Delivered when the watch app next runs. A later call replaces the value. */
+  updateContext(json: string): void;
+  listReceivedLogs(): ReceivedLog[];
   openWatchApp(): void;
 }
 

@@ -1,81 +1,103 @@
-import { atom, type Atom } from 'jotai/vanilla';
+import { atom, type Atom, type PrimitiveAtom } from 'jotai/vanilla';
 import { createSerialQueue } from '@/core/serial-queue';
-import { decode, syncSchema, type Sync } from '@/core/watch/protocol';
+import { decodeJson, syncSchema, type Sync } from '@/core/watch/protocol';
+import { loadAcknowledgements } from './acknowledgements';
 import { createChannel } from './channel';
-import type { WatchContext, WatchNeeds } from './context';
-import { trackDebts } from './debts';
+import type { WatchContext, WatchDeps } from './context';
 import { createJournalReceiver } from './journal-receiver';
-import { createLogInbox } from './log-inbox';
-import { openReceipts } from './receipts';
-import { shareSetup } from './share-setup';
-import { shareStatus } from './share-status';
-import { shareValues } from './share-values';
+import { createLogImporter } from './log-importer';
+import { trackPendingReadings, type PendingReadings } from './pending-readings';
+import type { WatchLink } from './platform';
+import { startSetupPublisher } from './setup-publisher';
+import { startStatusPublisher } from './status-publisher';
+import { startValuesPublisher } from './values-publisher';
 
 export interface WatchService {
   available: boolean;
   pairedAtom: Atom<boolean>;
-  /** Resolves when the watch owes this ride no readings, or two minutes after the ride's end. */
+  /** Resolves when the watch has delivered the ride's readings, or two minutes after its end. */
   readingsSettled(rideId: string): Promise<void>;
-  /** Lets the watch act. It can finish a ride, so all that follows a finish must have started. */
-  admit(): void;
+  /** A watch message can finish a ride, so call this after every `withEachFinishedRide`. */
+  startSync(): void;
 }
 
-export async function createWatchService(needs: WatchNeeds): Promise<WatchService> {
-  const { store, clock, watchLink: link } = needs;
+export async function createWatchService(deps: WatchDeps): Promise<WatchService> {
+  const link = deps.watchLink;
   const pairedAtom = atom(false);
-  const reachableAtom = atom(false);
-  const debts = trackDebts(needs, pairedAtom);
-  let admit!: () => void;
-  const admitted = new Promise<void>((resolve) => (admit = resolve));
-
-  if (link) {
-    // The library hands what came before the launch to whichever listener is added first.
-    const early: string[] = [];
-    let hear = (json: string) => void early.push(json);
-    link.onMessage((json) => {
-      store.set(reachableAtom, true);
-      hear(json);
-    });
-    await link.trackPaired((paired) => store.set(pairedAtom, paired));
-    await link.trackReachable((reachable) => store.set(reachableAtom, reachable));
-    const receipts = await openReceipts(needs);
-    const channel = createChannel(link, clock);
-
-    void admitted.then(() => {
-      hear = serveWatch({ ...needs, link, channel, receipts, debts, pairedAtom, reachableAtom });
-      early.splice(0).forEach(hear);
-    });
-  }
-
-  return { available: link !== null, pairedAtom, readingsSettled: debts.settled, admit };
+  const pendingReadings = trackPendingReadings(deps, pairedAtom);
+  const connection = link && (await connectWatch(deps, link, pairedAtom, pendingReadings));
+  return {
+    available: link !== null,
+    pairedAtom,
+    readingsSettled: pendingReadings.waitUntilComplete,
+    startSync: () => connection?.startSync(),
+  };
 }
 
-/** Starts telling the watch what it shows, and gives the function that takes its messages. */
-function serveWatch(context: WatchContext): (json: string) => undefined {
-  const setup = shareSetup(context);
-  const status = shareStatus(context);
-  const values = shareValues(context);
-  const receive = createJournalReceiver(context, status.send);
+async function connectWatch(
+  deps: WatchDeps,
+  link: WatchLink,
+  pairedAtom: PrimitiveAtom<boolean>,
+  pendingReadings: PendingReadings,
+) {
+  const { store, clock } = deps;
+  const reachableAtom = atom(false);
+  const bufferedMessages: string[] = [];
+  let handleMessage: ((json: string) => void) | undefined;
+
+  // The library flushes its queued events when the first listener is added, so this one goes first.
+  link.onMessage((json) => {
+    store.set(reachableAtom, true);
+    if (handleMessage) handleMessage(json);
+    else bufferedMessages.push(json);
+  });
+  await link.trackPaired((paired) => store.set(pairedAtom, paired));
+  await link.trackReachable((reachable) => store.set(reachableAtom, reachable));
+
+  const context: WatchContext = {
+    ...deps,
+    link,
+    channel: createChannel(link, clock),
+    acknowledgements: await loadAcknowledgements(deps),
+    pendingReadings,
+    pairedAtom,
+    reachableAtom,
+  };
+
+  return {
+    startSync() {
+      const importLogs = createLogImporter(context);
+      link.onLogReceived(importLogs);
+      importLogs();
+      handleMessage = startMessaging(context);
+      bufferedMessages.splice(0).forEach(handleMessage);
+    },
+  };
+}
+
+/** Starts the publishers, and returns the handler for the watch's messages. */
+function startMessaging(context: WatchContext): (json: string) => void {
+  const setup = startSetupPublisher(context);
+  const status = startStatusPublisher(context);
+  const values = startValuesPublisher(context);
+  const receiveBatch = createJournalReceiver(context, status.send);
   const enqueue = createSerialQueue();
 
-  const storeReceivedLogs = createLogInbox(context);
-  context.link.onLogReceived(storeReceivedLogs);
-  storeReceivedLogs();
-
-  async function answer({ seen, edits, journal }: Sync) {
-    values.catchUp(seen.values);
+  async function handleSync({ received, edits, journal }: Sync) {
+    values.handleSync(received.values);
     if (journal) {
-      await receive(journal);
+      await receiveBatch(journal);
     } else {
-      context.debts.settlePast();
+      context.pendingReadings.markEarlierRidesComplete();
       status.send();
     }
-    await setup.catchUp(seen.setup, edits);
+    await setup.handleSync(received.setup, edits);
   }
 
   return (json) => {
-    const sync = decode(syncSchema, json);
-    // What fails is not acknowledged, so the watch sends it again.
-    if (sync) enqueue(() => answer(sync)).catch(context.notices.failure('Watch request failed'));
+    const sync = decodeJson(syncSchema, json);
+    if (!sync) return;
+    // A failed sync is not acknowledged, so the watch retries it.
+    enqueue(() => handleSync(sync)).catch(context.notices.failure('Watch request failed'));
   };
 }

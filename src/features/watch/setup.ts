@@ -4,8 +4,8 @@ import type { Settings } from '@/core/settings';
 import type { Setup } from '@/core/watch/protocol';
 import { createTheme } from '@/ui/theme';
 
-/** All that the watch needs to draw its screens and to ride alone. */
-export function setupOf(
+/** The configuration that the watch needs to render its screens and to record by itself. */
+export function buildSetup(
   { units, accent, hrMax, autoSegment }: Settings,
   pages: readonly PageContent[],
 ): Omit<Setup, 'editSeq' | 'storedRideIds'> {

@@ -15,7 +15,7 @@ export function nativeWatchPlatform(): WatchPlatform {
   return {
     watchLink: createWatchLink({
       connectivity,
-      receivedFiles: () =>
+      listReceivedFiles: () =>
         inbox.exists ? inbox.list().filter((item) => item instanceof File) : [],
       startCyclingOnWatch: () =>
         startWatchApp({

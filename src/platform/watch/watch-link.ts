@@ -11,14 +11,14 @@ export interface WatchLibraries {
     typeof Connectivity,
     'getIsWatchAppInstalled' | 'getReachability' | 'sendMessage' | 'updateApplicationContext'
   > & { watchEvents: Pick<typeof Connectivity.watchEvents, 'on'> };
-  /** From the folder that the library copies them into. Its own queue is lost in a kill. */
-  receivedFiles(): InboxFile[];
+  /** Lists the library's inbox directory. Its in-memory queue does not survive a kill. */
+  listReceivedFiles(): InboxFile[];
   startCyclingOnWatch(): Promise<boolean>;
 }
 
-const PIECE_BYTES = 32_768;
-// The protocol repeats what is lost, and a watch that is off or at home is no fault.
-const ignore = () => undefined;
+const CHUNK_BYTES = 32_768;
+// The protocol retries lost messages, and an unreachable watch is not an error.
+const noop = () => undefined;
 
 /** Payloads are property lists, which have no null, so each wraps one string of JSON. */
 export function createWatchLink(libraries: WatchLibraries): WatchLink {
@@ -41,21 +41,21 @@ export function createWatchLink(libraries: WatchLibraries): WatchLink {
     onLogReceived(listener) {
       watchEvents.on('file-received', listener);
     },
-    send: (json) => connectivity.sendMessage({ json }, ignore, ignore),
-    post: (json) => connectivity.updateApplicationContext({ json }),
-    receivedLogs: () => libraries.receivedFiles().map(receivedLog),
-    openWatchApp: () => void libraries.startCyclingOnWatch().catch(ignore),
+    send: (json) => connectivity.sendMessage({ json }, noop, noop),
+    updateContext: (json) => connectivity.updateApplicationContext({ json }),
+    listReceivedLogs: () => libraries.listReceivedFiles().map(toReceivedLog),
+    openWatchApp: () => void libraries.startCyclingOnWatch().catch(noop),
   };
 }
 
-function receivedLog(file: InboxFile): ReceivedLog {
+function toReceivedLog(file: InboxFile): ReceivedLog {
   return {
-    *pieces() {
+    *readChunks() {
       const handle = file.open();
       const decoder = new TextDecoder();
       try {
         let bytes: Uint8Array;
-        while ((bytes = handle.readBytes(PIECE_BYTES)).length > 0) yield decoder.decode(bytes);
+        while ((bytes = handle.readBytes(CHUNK_BYTES)).length > 0) yield decoder.decode(bytes);
       } finally {
         handle.close();
       }

@@ -2,30 +2,31 @@ import { atom, type Getter } from 'jotai/vanilla';
 import { selectAtom } from 'jotai/vanilla/utils';
 import { isShortRide } from '@/core/ride/totals';
 import type { Status } from '@/core/watch/protocol';
-import { changesOnly } from './changes-only';
+import { createDistinctAtom } from './distinct-atom';
 import type { WatchContext } from './context';
 
-const FIRST_FIX_WITHIN_S = 15;
+const FIRST_FIX_TIMEOUT_S = 15;
 
-/** Tells the watch which ride the phone is recording, and opens the watch app when one starts. */
-export function shareStatus(context: WatchContext) {
+/** Publishes the state of the current ride, and opens the watch app when a ride starts. */
+export function startStatusPublisher(context: WatchContext) {
   const { store, recorder, channel, link, pairedAtom, reachableAtom } = context;
 
-  // While the phone asks about finishing, the ride stays as it was.
+  // The `finishing` state keeps the previous value.
   const pausedAtom = selectAtom(recorder.stateAtom, (state, wasPaused: boolean = false) =>
     state === 'finishing' ? wasPaused : state === 'paused',
   );
 
-  function noticeOf(get: Getter): string | undefined {
+  function getNotice(get: Getter): string | undefined {
     // iOS may refuse GPS to an app that was woken from the wrist, until the app is opened.
-    const waitedS = get(recorder.liveAtom)?.ride.timerTimeS ?? 0;
-    const isBlind = waitedS > FIRST_FIX_WITHIN_S && get(recorder.gpsAtom).position === null;
-    return isBlind && !get(context.appActiveAtom)
+    const timerTimeS = get(recorder.liveAtom)?.ride.timerTimeS ?? 0;
+    const isFixOverdue =
+      timerTimeS > FIRST_FIX_TIMEOUT_S && get(recorder.gpsAtom).position === null;
+    return isFixOverdue && !get(context.appActiveAtom)
       ? 'No GPS. Open on iPhone'
       : get(recorder.warningAtom)?.title;
   }
 
-  const statusAtom = changesOnly(
+  const statusAtom = createDistinctAtom(
     atom((get): Status | null => {
       if (!get(reachableAtom)) return null;
       const ride = get(recorder.rideAtom);
@@ -36,7 +37,7 @@ export function shareStatus(context: WatchContext) {
           id: ride.id,
           paused: get(pausedAtom),
           short: live !== null && isShortRide(live.ride),
-          notice: noticeOf(get),
+          notice: getNotice(get),
         },
       };
     }),

@@ -6,10 +6,13 @@ import type { Basics } from '../basics';
 
 type Received = Pick<Setup, 'editSeq' | 'storedRideIds'>;
 
-export type Receipts = Awaited<ReturnType<typeof openReceipts>>;
+export type Acknowledgements = Awaited<ReturnType<typeof loadAcknowledgements>>;
 
-/** What the phone has taken from the watch, kept so that a repeat cannot undo a later change. */
-export async function openReceipts({ store, database }: Pick<Basics, 'store' | 'database'>) {
+/** Persists what the phone has applied, so that a duplicate cannot undo a later change. */
+export async function loadAcknowledgements({
+  store,
+  database,
+}: Pick<Basics, 'store' | 'database'>) {
   const receivedAtom = atom<Received>(
     await database.read(async (db) => ({
       editSeq: (await readPreference(db, 'watch.editSeq', z.int())) ?? 0,
@@ -19,7 +22,7 @@ export async function openReceipts({ store, database }: Pick<Basics, 'store' | '
 
   return {
     atom: receivedAtom as Atom<Received>,
-    async keep<Key extends keyof Received>(key: Key, value: Received[Key]): Promise<void> {
+    async save<Key extends keyof Received>(key: Key, value: Received[Key]): Promise<void> {
       await database.write((db) => writePreference(db, `watch.${key}`, value));
       store.set(receivedAtom, (received) => ({ ...received, [key]: value }));
     },

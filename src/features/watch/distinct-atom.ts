@@ -1,8 +1,8 @@
 import type { Atom } from 'jotai/vanilla';
 import { selectAtom } from 'jotai/vanilla/utils';
 
-/** Changes only when a message made from it would, so the radio sends nothing twice. */
-export function changesOnly<T>(source: Atom<T>): Atom<T> {
+/** Derives an atom that notifies only when the JSON form of `source` changes. */
+export function createDistinctAtom<T>(source: Atom<T>): Atom<T> {
   return selectAtom(
     source,
     (value) => value,

@@ -2,19 +2,19 @@ import { atom } from 'jotai/vanilla';
 import { dataPageSchema } from '@/core/fields/data-page';
 import type { Edit } from '@/core/watch/protocol';
 import { currentRideSettings } from '../recording/ride-settings';
-import { changesOnly } from './changes-only';
+import { createDistinctAtom } from './distinct-atom';
 import type { WatchContext } from './context';
-import { setupOf } from './setup';
+import { buildSetup } from './setup';
 
-/** Keeps the watch's pages and units the phone's. An edit counts from when the phone takes it. */
-export function shareSetup(context: WatchContext) {
-  const { store, settings, pages, pro, channel, receipts } = context;
-  const setupAtom = changesOnly(
+/** Publishes pages and settings, and applies the watch's edits. The last write on the phone wins. */
+export function startSetupPublisher(context: WatchContext) {
+  const { store, settings, pages, pro, channel, acknowledgements } = context;
+  const setupAtom = createDistinctAtom(
     atom((get) => {
       if (!get(context.pairedAtom)) return null;
       const hasPro = get(pro.unlockedAtom('autoSegments'));
       const rider = { ...get(settings.atom), ...currentRideSettings(context, hasPro) };
-      return { ...setupOf(rider, get(pages.watchAtom)), ...get(receipts.atom) };
+      return { ...buildSetup(rider, get(pages.watchAtom)), ...get(acknowledgements.atom) };
     }),
   );
   let changedSeq = 0;
@@ -26,11 +26,11 @@ export function shareSetup(context: WatchContext) {
 
   function publish() {
     const setup = store.get(setupAtom);
-    if (setup) changedSeq = channel.post({ type: 'setup', ...setup });
+    if (setup) changedSeq = channel.updateContext({ type: 'setup', ...setup });
     if (store.get(context.reachableAtom)) send();
   }
 
-  async function apply(edit: Edit) {
+  async function applyEdit(edit: Edit) {
     if (edit.type === 'units') return settings.update({ units: edit.units });
     const all = store.get(pages.watchAtom);
     const page = all.find(({ id }) => id === edit.pageId);
@@ -43,12 +43,12 @@ export function shareSetup(context: WatchContext) {
   publish();
 
   return {
-    async catchUp(seenSeq: number, edits: Edit[]): Promise<void> {
-      if (seenSeq < changedSeq) send();
+    async handleSync(receivedSeq: number, edits: Edit[]): Promise<void> {
+      if (receivedSeq < changedSeq) send();
       for (const edit of edits) {
-        if (edit.seq <= store.get(receipts.atom).editSeq) continue;
-        await apply(edit);
-        await receipts.keep('editSeq', edit.seq);
+        if (edit.seq <= store.get(acknowledgements.atom).editSeq) continue;
+        await applyEdit(edit);
+        await acknowledgements.save('editSeq', edit.seq);
       }
     },
   };
