@@ -44,6 +44,12 @@ export type PageDevice = DataPage['device'];
 /** A page apart from its place in a device's list. */
 export type PageContent = Omit<DataPage, 'device' | 'order'>;
 
+/** Appends " copy" to the name, unless the result would exceed `MAX_NAME_LENGTH`. */
+export function copyPage({ name, kind, slots }: PageContent): Omit<PageContent, 'id'> {
+  const copyName = `${name} copy`;
+  return { name: copyName.length <= MAX_NAME_LENGTH ? copyName : name, kind, slots };
+}
+
 /** Numbers one device's pages, or throws the first rule that they break. */
 export function arrangePages(device: PageDevice, pages: readonly PageContent[]): DataPage[] {
   if (pages.length === 0) throw new Error('The last page cannot be deleted.');

@@ -225,13 +225,20 @@ const typesIn = (fields: Partial<typeof FIELDS>) => Object.keys(fields) as Field
 
 export const FIELD_TYPES = typesIn(FIELDS);
 
-export const FIELD_GROUPS = [
+interface FieldGroup {
+  title: string;
+  types: FieldType[];
+  /** Shown in the picker: the data source without which these fields have no value. */
+  requirement?: string;
+}
+
+export const FIELD_GROUPS: FieldGroup[] = [
   { title: 'Speed', types: typesIn(SPEED) },
   { title: 'Distance and time', types: typesIn(DISTANCE_AND_TIME) },
-  { title: 'Heart rate', types: typesIn(HEART_RATE) },
+  { title: 'Heart rate', types: typesIn(HEART_RATE), requirement: 'Needs a heart-rate monitor' },
   { title: 'Elevation', types: typesIn(ELEVATION) },
-  { title: 'Power', types: typesIn(POWER) },
-  { title: 'Cadence', types: typesIn(CADENCE) },
-  { title: 'Route', types: typesIn(ROUTE) },
+  { title: 'Power', types: typesIn(POWER), requirement: 'Needs a power meter' },
+  { title: 'Cadence', types: typesIn(CADENCE), requirement: 'Needs a cadence sensor' },
+  { title: 'Route', types: typesIn(ROUTE), requirement: 'Needs an active route' },
   { title: 'Your day', types: typesIn(DAY) },
 ];

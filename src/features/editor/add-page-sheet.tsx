@@ -1,14 +1,26 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { View } from 'react-native';
-import type { PageContent, PageDevice } from '@/core/fields/data-page';
+import {
+  copyPage,
+  type DataPage,
+  type PageContent,
+  type PageDevice,
+} from '@/core/fields/data-page';
 import { pageTemplates } from '@/core/fields/default-pages';
 import { Banner } from '@/ui/banner';
 import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
 import { useServices } from '../use-services';
 import { PageRow } from './page-row';
 
-export function AddPageSheet({ device, onClose }: { device: PageDevice; onClose(): void }) {
+interface Props {
+  device: PageDevice;
+  existingPages: DataPage[];
+  onClose(): void;
+}
+
+export function AddPageSheet({ device, existingPages, onClose }: Props) {
   const { pages } = useServices();
   const add = useMutation({
     mutationFn: (template: Omit<PageContent, 'id'>) => pages.add(device, template),
@@ -17,6 +29,7 @@ export function AddPageSheet({ device, onClose }: { device: PageDevice; onClose(
       if (kind === 'fields') router.push(`/pages/${id}`);
     },
   });
+  const copyablePages = existingPages.filter(({ kind }) => kind === 'fields');
   return (
     <Sheet title="Add a page" onClose={onClose}>
       {add.error && (
@@ -33,6 +46,22 @@ export function AddPageSheet({ device, onClose }: { device: PageDevice; onClose(
           />
         ))}
       </View>
+      {copyablePages.length > 0 && (
+        <View>
+          <Text role="heading" aria-level={2} variant="label" color="muted">
+            Or copy one of yours
+          </Text>
+          {copyablePages.map((page) => (
+            <PageRow
+              key={page.id}
+              aria-label={`Copy ${page.name}`}
+              page={page}
+              disabled={add.isPending}
+              onPress={() => add.mutate(copyPage(page))}
+            />
+          ))}
+        </View>
+      )}
     </Sheet>
   );
 }

@@ -17,7 +17,7 @@ export function DeletePageSheet({ page, onClose, onDeleted }: Props) {
   return (
     <ConfirmSheet
       title="Delete this page?"
-      detail={`“${page.name}” will leave your ${page.device}. Your rides stay as they are.`}
+      detail={`“${page.name}” will be deleted from your ${page.device}. Your rides stay as they are.`}
       action={{ label: 'Delete', busy, onPress: run }}
       onClose={onClose}
     />

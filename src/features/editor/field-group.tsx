@@ -6,22 +6,33 @@ import { StyleSheet, View } from 'react-native';
 import type { DataSlot } from '@/core/fields/data-page';
 import type { Scope } from '@/core/fields/field';
 import { FIELDS, type FieldType } from '@/core/fields/field-table';
+import type { Reading } from '@/core/fields/reading';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { radius, space, touch, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { Rings } from '../pages/rings';
 import { useSampleReading } from './use-sample-reading';
 
 interface Props {
   title: string;
   types: FieldType[];
+  requirement?: string;
   scope: Scope;
   chosen?: FieldType;
   startsOpen: boolean;
   onPick(type: FieldType): void;
 }
 
-export function FieldGroup({ title, types, scope, chosen, startsOpen, onPick }: Props) {
+export function FieldGroup({
+  title,
+  types,
+  requirement,
+  scope,
+  chosen,
+  startsOpen,
+  onPick,
+}: Props) {
   const { colors } = useTheme();
   const [open, setOpen] = useState(startsOpen);
   return (
@@ -32,9 +43,14 @@ export function FieldGroup({ title, types, scope, chosen, startsOpen, onPick }: 
         onPress={() => setOpen(!open)}
         style={styles.row}
       >
-        <Text variant="strong" style={styles.fill}>
-          {title}
-        </Text>
+        <View style={styles.fill}>
+          <Text variant="strong">{title}</Text>
+          {requirement !== undefined && (
+            <Text variant="caption" color="muted">
+              {requirement}
+            </Text>
+          )}
+        </View>
         <Text color="muted">{types.length}</Text>
         <Icon icon={open ? ChevronUp : ChevronDown} color="muted" size={18} />
       </Touchable>
@@ -59,7 +75,8 @@ interface OptionProps {
 
 function FieldOption({ slot, chosen, onPress }: OptionProps) {
   const { colors } = useTheme();
-  const { label, text, unit } = useSampleReading()(slot);
+  const reading = useSampleReading()(slot);
+  const { label } = reading;
   const { description } = FIELDS[slot.fieldType];
   return (
     <Touchable
@@ -75,17 +92,24 @@ function FieldOption({ slot, chosen, onPress }: OptionProps) {
           {description}
         </Text>
       </View>
-      <View style={styles.sample}>
-        <Text variant="figure" style={styles.figure}>
-          {text}
-        </Text>
-        {unit !== '' && (
-          <Text variant="caption" color="muted">
-            {unit}
-          </Text>
-        )}
-      </View>
+      <SampleValue {...reading} />
     </Touchable>
+  );
+}
+
+function SampleValue({ text, unit, rings }: Reading) {
+  if (rings) return <Rings rings={rings} width={92} height={48} />;
+  return (
+    <View style={styles.sample}>
+      <Text variant="figure" style={styles.figure}>
+        {text}
+      </Text>
+      {unit !== '' && (
+        <Text variant="caption" color="muted">
+          {unit}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -93,8 +117,14 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   group: { borderTopWidth: StyleSheet.hairlineWidth },
   openGroup: { paddingBottom: space.sm },
-  row: { minHeight: touch.button, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  option: { marginHorizontal: -space.sm, padding: space.sm, borderRadius: radius.md },
+  row: {
+    minHeight: touch.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+  },
+  option: { marginHorizontal: -space.sm, paddingHorizontal: space.sm, borderRadius: radius.md },
   check: { width: 18 },
   sample: { alignItems: 'flex-end' },
   figure: { fontSize: 20, lineHeight: 23 },

@@ -12,6 +12,7 @@ import { SearchField } from '@/ui/search-field';
 import { Segmented } from '@/ui/segmented';
 import { Sheet } from '@/ui/sheet';
 import { Empty } from '@/ui/states';
+import { Text } from '@/ui/text';
 import { useServices } from '../use-services';
 import { FieldGroup } from './field-group';
 
@@ -21,6 +22,12 @@ interface Props {
   index: number;
   onClose(): void;
 }
+
+const SCOPE_HINTS: Record<Scope, string> = {
+  ride: 'Totals cover the whole ride.',
+  segment: 'Totals start again at each lap.',
+  previousSegment: 'Totals cover the lap you last finished.',
+};
 
 export function FieldPicker({ page, index, onClose }: Props) {
   const { pages } = useServices();
@@ -63,15 +70,19 @@ export function FieldPicker({ page, index, onClose }: Props) {
         </>
       }
     >
+      {!searching && (
+        <Text variant="caption" color="muted">
+          {SCOPE_HINTS[scope]}
+        </Text>
+      )}
       <View key={String(searching)}>
-        {groups.map(({ title, types }) => (
+        {groups.map((group) => (
           <FieldGroup
-            key={title}
-            title={title}
-            types={types}
+            key={group.title}
+            {...group}
             scope={scope}
             chosen={current?.fieldType}
-            startsOpen={searching || types.some((type) => type === current?.fieldType)}
+            startsOpen={searching || group.types.some((type) => type === current?.fieldType)}
             onPick={(fieldType) => saveAndClose({ fieldType, scope })}
           />
         ))}

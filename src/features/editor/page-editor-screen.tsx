@@ -4,6 +4,7 @@ import LayoutPanelTop from 'lucide-react-native/icons/layout-panel-top';
 import MapIcon from 'lucide-react-native/icons/map';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import Undo from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { MAX_SLOTS, type DataPage } from '@/core/fields/data-page';
 import { IconButton } from '@/ui/button';
@@ -16,6 +17,7 @@ import { DeviceFrame } from './device-frame';
 import { EditorFooter } from './editor-footer';
 import { FieldPicker } from './field-picker';
 import { SlotGrid } from './slot-grid';
+import { useSlotUndo } from './use-slot-undo';
 
 export function PageEditorScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -35,6 +37,7 @@ export function PageEditorScreen() {
 
 function PageEditor({ page, isLast }: { page: DataPage; isLast: boolean }) {
   const { pages } = useServices();
+  const { canUndo, undo } = useSlotUndo(page);
   const [arranging, setArranging] = useState(false);
   /** A number is the slot being chosen; the one after the last adds a slot. */
   const [sheet, setSheet] = useState<'rename' | 'delete' | number | null>(null);
@@ -50,6 +53,7 @@ function PageEditor({ page, isLast }: { page: DataPage; isLast: boolean }) {
       title={page.name}
       actions={
         <>
+          {canUndo && <IconButton label="Undo" icon={Undo} onPress={undo} />}
           <IconButton label="Rename page" icon={Pencil} onPress={() => setSheet('rename')} />
           <IconButton
             label="Delete page"

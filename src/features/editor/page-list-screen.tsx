@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { MAX_PAGES, type DataPage, type PageDevice } from '@/core/fields/data-page';
 import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
+import { Text } from '@/ui/text';
 import { useServices } from '../use-services';
 import { AddPageSheet } from './add-page-sheet';
 import { DeletePageSheet } from './delete-page-sheet';
@@ -46,7 +47,14 @@ export function PageListScreen() {
         />
       )}
       <PageList device={device} list={list} arranging={arranging} onDelete={setDeleting} />
-      {adding && <AddPageSheet device={device} onClose={() => setAdding(false)} />}
+      {device === 'phone' && (
+        <Text variant="caption" color="muted" centered>
+          On the Ride screen, touch and hold any field to change it, even in mid-ride.
+        </Text>
+      )}
+      {adding && (
+        <AddPageSheet device={device} existingPages={list} onClose={() => setAdding(false)} />
+      )}
       {deleting && <DeletePageSheet page={deleting} onClose={() => setDeleting(null)} />}
     </Screen>
   );

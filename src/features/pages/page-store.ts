@@ -61,6 +61,7 @@ export async function openPageStore({
       change(device, (pages) => moved(pages, from, to)),
     replaceWatchPages: (pages: readonly PageContent[]) => change('watch', () => pages),
 
+    replaceSlots: (id: string, slots: DataSlot[]) => changeSlots(id, () => slots),
     addSlot: (id: string, slot: DataSlot) => changeSlots(id, (slots) => [...slots, slot]),
     setSlot: (id: string, index: number, slot: DataSlot) =>
       changeSlots(id, (slots) => slots.map((old, at) => (at === index ? slot : old))),
