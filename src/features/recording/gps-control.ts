@@ -4,7 +4,7 @@ import { messageOf } from '@/core/errors';
 import type { Basics } from '../basics';
 import type { PermissionStatus } from '../permissions/permission';
 import type { Permissions } from '../permissions/permissions';
-import { createFixAger, type AgedFix } from './fix-ages';
+import { createFixAgeEstimator, type AgedFix } from './fix-ages';
 import type { GpsMode, RecordingPlatform } from './platform';
 import type { GpsState } from './recorder';
 import type { RecorderAtoms } from './recorder-atoms';
@@ -40,7 +40,7 @@ export function controlGps(
     if (get(activityAtom) === 'paused') return 'resting';
     return get(previewsAtom).length > 0 && get(appActiveAtom) ? 'preview' : 'off';
   });
-  const ageFixes = createFixAger();
+  const estimateFixAges = createFixAgeEstimator(clock);
   let silence = { sinceMs: 0, restartAfterMs: RESTART_AFTER_MS };
   let cancelPreviewCheck: Cancel | undefined;
   let wasRefused = false;
@@ -107,7 +107,7 @@ export function controlGps(
   }
 
   gps.onFixes((batch) => {
-    const fixes = ageFixes(batch, clock.nowMs());
+    const fixes = estimateFixAges(batch);
     if (fixes.length === 0 || store.get(modeAtom) === 'off') return;
     showFix(fixes.at(-1)!);
     onFixes(fixes);
