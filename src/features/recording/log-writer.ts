@@ -1,4 +1,3 @@
-import type { Clock } from '@/core/clock';
 import type { LogEntry, Sample } from '@/core/ride/log';
 import { createSerialQueue } from '@/core/serial-queue';
 import type { Database, Queries } from '@/storage/database';
@@ -12,19 +11,17 @@ type Change = (db: Queries) => Promise<void>;
 export type LogWriter = ReturnType<typeof createLogWriter>;
 
 /** Holds a running ride's entries and changes in memory until a commit has stored them. */
-export function createLogWriter(
-  { database, clock }: { database: Database; clock: Clock },
-  rideId: string,
-) {
+export function createLogWriter(database: Database, rideId: string) {
   const changes: Change[] = [];
   const live: LogEntry[] = [];
   const late: Sample[] = [];
   const enqueue = createSerialQueue();
   let isClosed = false;
 
+  // No timer may be awaited here: Android suspends timers in the background, which would leave
+  // the transaction open. Each insert is an asynchronous native call, so it already yields.
   async function append(db: Queries, source: LogSource, entries: LogEntry[]) {
     for (let from = 0; from < entries.length; from += ENTRIES_PER_SLICE) {
-      if (from > 0) await clock.breathe();
       await appendToLog(db, rideId, source, entries.slice(from, from + ENTRIES_PER_SLICE));
     }
   }

@@ -35,7 +35,7 @@ export function createRideJournal(
   storedUntilMs: number | null,
   { onView, onSplit, onStorage }: JournalListener,
 ) {
-  const writer = createLogWriter(deps, rideId);
+  const writer = createLogWriter(deps.database, rideId);
   const totals = createLiveTotals({
     storedUntilMs,
     commit: writer.commit,
