@@ -13,7 +13,11 @@ export type RideClock = ReturnType<typeof createRideClock>;
  * Ride time follows the steady clock, which no one can set but which stands still in deep sleep.
  * So where the wall clock has run ahead by what a sleep can explain, that time is added.
  */
-export function createRideClock(clock: Clock, startMs: number, onScreen: boolean) {
+export function createRideClock(
+  clock: Pick<Clock, 'nowMs' | 'steadyMs'>,
+  startMs: number,
+  onScreen: boolean,
+) {
   let rideMs = startMs;
   let lastSteadyMs = clock.steadyMs();
   let lastWallMs = clock.nowMs();

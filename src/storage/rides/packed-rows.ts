@@ -45,7 +45,7 @@ export function packedRows<Column extends string>(scales: Record<Column, number>
         value += (byte & 127) * weight;
         if (byte < 128) return value;
       }
-      throw new Error('Ride data is cut short.');
+      throw new Error(`Ride data is truncated at byte ${offset}.`);
     }
 
     const rows: Row<Column>[] = [];

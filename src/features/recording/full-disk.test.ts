@@ -1,0 +1,46 @@
+import { expect, test } from 'vitest';
+import { finishRide, liveRide } from '@test/support/rides';
+import { createFullSample, getWarningTitle, startScriptedRide } from '@test/support/scripted-ride';
+
+test('a warning shows for as long as the disk is full', async () => {
+  const { app, play } = await startScriptedRide();
+  app.phone.basics.diskFull.set(true);
+  await play(3, createFullSample);
+  expect(getWarningTitle(app)).toBe('The ride is not being saved');
+  app.phone.basics.diskFull.set(false);
+  await play(3, createFullSample);
+  expect(getWarningTitle(app)).toBeUndefined();
+});
+
+test('samples and events from a minute with a full disk are stored afterwards', async () => {
+  async function recordAndRecover({ isDiskFull }: { isDiskFull: boolean }) {
+    const ride = await startScriptedRide();
+    await ride.play(30, createFullSample);
+    ride.app.phone.basics.diskFull.set(isDiskFull);
+    await ride.play(60, createFullSample);
+    await ride.app.recorder.lap();
+    ride.app.phone.basics.diskFull.set(false);
+    await ride.play(30, createFullSample);
+    const { totals, segments } = await finishRide(await ride.relaunch());
+    return { totals, segmentCount: segments.length };
+  }
+  const expected = await recordAndRecover({ isDiskFull: false });
+  expect(await recordAndRecover({ isDiskFull: true })).toEqual(expected);
+});
+
+test('a finish that cannot be stored is rejected, and recording continues', async () => {
+  const { app, play } = await startScriptedRide();
+  await play(30, createFullSample);
+  app.phone.basics.diskFull.set(true);
+  await expect(app.recorder.finish()).rejects.toThrow('disk is full');
+  await play(30, createFullSample);
+  app.phone.basics.diskFull.set(false);
+  expect((await finishRide(app)).totals.timerTimeS).toBe(60);
+});
+
+test('a ride is recovered on a full disk', async () => {
+  const { device, play } = await startScriptedRide();
+  await play(30, createFullSample);
+  const app = await device.launch(({ basics }) => basics.diskFull.set(true));
+  expect((await liveRide(app)).ride.timerTimeS).toBe(30);
+});

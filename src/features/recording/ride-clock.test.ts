@@ -1,0 +1,87 @@
+import { expect, test } from 'vitest';
+import { finishRide, liveRide } from '@test/support/rides';
+import { createFix, createFullSample, startScriptedRide } from '@test/support/scripted-ride';
+import { createRideClock } from './ride-clock';
+
+const HOUR_MS = 3_600_000;
+
+test.each([
+  ['a CPU suspend between two fixes', false, 150, 1000, 1000],
+  ['a CPU suspend in a tunnel', false, 400, 90_000, 90_000],
+  ['a long pause with the CPU mostly suspended', false, 40_000, 3_000_000, 3_000_000],
+  ['a clock set an hour ahead', false, 1000, 3_601_000, 1000],
+  ['a clock set an hour ahead between two suspends', false, 150, 3_601_000, 150],
+  ['a clock set back', false, 1000, -59_000, 1000],
+  ['a clock set ahead on screen', true, 1000, 21_000, 1000],
+])('ride time across %s', (_, onScreen, steadyMs, wallMs, expectedMs) => {
+  let now = { steadyMs: 0, wallMs: 0 };
+  const clock = { steadyMs: () => now.steadyMs, nowMs: () => now.wallMs };
+  const rideClock = createRideClock(clock, 0, onScreen);
+  now = { steadyMs, wallMs };
+  expect(rideClock.nowMs()).toBe(expectedMs);
+});
+
+async function recordWithClockJump(jumpMs: number, onScreen: boolean) {
+  const { app, play } = await startScriptedRide();
+  app.phone.world.appActive.set(onScreen);
+  await play(30, createFullSample);
+  app.phone.world.clockShiftMs.set(jumpMs);
+  await play(30, createFullSample);
+  return (await finishRide(app)).totals;
+}
+
+test.each([
+  [HOUR_MS, true],
+  [HOUR_MS, false],
+  [-HOUR_MS, true],
+  [-HOUR_MS, false],
+  [90_000, true],
+  [-90_000, false],
+])('a clock jump of %i ms (on screen: %s) changes no total', async (jumpMs, onScreen) => {
+  const expected = await recordWithClockJump(0, onScreen);
+  expect(await recordWithClockJump(jumpMs, onScreen)).toEqual(expected);
+});
+
+test('a short forward jump with the screen off adds time, like a suspend, and no distance', async () => {
+  const { distanceM } = await recordWithClockJump(0, false);
+  expect(await recordWithClockJump(90_000, false)).toMatchObject({
+    timerTimeS: 60 + 90,
+    distanceM: expect.closeTo(distanceM, -1.5),
+  });
+});
+
+test.each([HOUR_MS, 20_000, 1500, -HOUR_MS])(
+  'fixes with a constant clock offset of %i ms are recorded live',
+  async (offsetMs) => {
+    const { app, play } = await startScriptedRide();
+    const { location } = app.phone.recording;
+    await play(101, (second) =>
+      location.deliver([location.describe(createFix(8 * second), offsetMs)]),
+    );
+    const { now, ride } = await liveRide(app);
+    expect(now.speedMps).toBeCloseTo(8);
+    expect(ride.distanceM).toBeGreaterThan(780);
+  },
+);
+
+test.each([HOUR_MS, 20_000, -HOUR_MS])(
+  'a clock jump of %i ms that fix timestamps do not follow loses no distance',
+  async (jumpMs) => {
+    const { app, play } = await startScriptedRide();
+    const { location } = app.phone.recording;
+    const { clockShiftMs } = app.phone.world;
+    const deliverFix = (second: number) =>
+      location.deliver([location.describe(createFix(8 * second), clockShiftMs.get())]);
+    await play(51, deliverFix);
+    clockShiftMs.set(jumpMs);
+    await play(5, deliverFix);
+    expect((await finishRide(app)).totals.distanceM).toBeCloseTo(440, -1.5);
+  },
+);
+
+test('a clock change before a kill does not count as elapsed time', async () => {
+  const ride = await startScriptedRide();
+  ride.app.phone.world.clockShiftMs.set(HOUR_MS);
+  await ride.play(30, createFullSample);
+  expect((await ride.relaunch()).recorder.rideTimeMs()).toBeCloseTo(30_000, -1);
+});
