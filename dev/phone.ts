@@ -22,7 +22,7 @@ export function createStandInPhone(world: World, host: Host) {
     basics: createBasicStandIns(world, host),
     recording,
     watch: createWatchStandIns(world, recording.rider),
-    sensors: createSensorsStandIns(world),
+    sensors: createSensorsStandIns(world, recording.rider),
     health: createHealthStandIns(world),
     pro: createProStandIns(world),
     strava: createStravaStandIns(world),

@@ -8,6 +8,7 @@ import { UNSTARTED_RIDE, type FieldInputs } from '@/core/fields/inputs';
 import { looksTheSame, readSlot, type Reading } from '@/core/fields/reading';
 import type { Position } from '@/core/geo/position';
 import type { Guidance } from '@/core/route/route';
+import type { MetricValues } from '@/core/sensors/profiles';
 import type { Basics } from '../basics';
 import type { GpsState, Recorder } from '../recording/recorder';
 import type { PagesPlatform } from './platform';
@@ -17,6 +18,7 @@ export interface ReadingSources
   recorder: Pick<Recorder, 'stateAtom' | 'liveAtom' | 'gpsAtom'>;
   guidance: { guidanceAtom: Atom<Guidance | null> };
   health: { ringsAtom: Atom<ActivityRings | null> };
+  sensors: { currentValuesAtom: Atom<MetricValues> };
 }
 
 const MINUTE_MS = 60_000;
@@ -43,7 +45,7 @@ export function createReadings(sources: ReadingSources): (slot: DataSlot) => Ato
 }
 
 function createInputs(sources: ReadingSources): (get: Getter) => FieldInputs {
-  const { clock, locale, settings, recorder, guidance, health } = sources;
+  const { clock, locale, settings, recorder, guidance, health, sensors } = sources;
 
   const minuteTickAtom = atom(0);
   minuteTickAtom.onMount = (set) => eachMinute(clock, () => set(clock.nowMs()));
@@ -61,10 +63,20 @@ function createInputs(sources: ReadingSources): (get: Getter) => FieldInputs {
     return getTimes(new Date(clock.nowMs()), place.lat, place.lon).sunset?.getTime() ?? null;
   });
 
+  // Before Start the fields show sensor values, so the rider can see that the sensors work.
+  const unstartedRideAtom = atom((get) => {
+    const { hr = null, cadenceRpm = null, powerW = null } = get(sensors.currentValuesAtom);
+    const now = { ...UNSTARTED_RIDE.now, hr, cadenceRpm, powerW, power3sW: powerW };
+    return { ...UNSTARTED_RIDE, now };
+  });
+
   return (get) => ({
     uses24HourClock: locale.uses24HourClock,
     get live() {
-      return get(recorder.liveAtom) ?? (get(recorder.stateAtom) === 'idle' ? UNSTARTED_RIDE : null);
+      return (
+        get(recorder.liveAtom) ??
+        (get(recorder.stateAtom) === 'idle' ? get(unstartedRideAtom) : null)
+      );
     },
     get guidance() {
       return get(guidance.guidanceAtom);

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/ui/theme';
+import { useSensorConnections } from '../sensors/use-sensor-connections';
 import { useAtomInView } from '../use-atom-in-view';
 import { useInView } from '../use-in-view';
 import { useServices } from '../use-services';
@@ -20,6 +21,7 @@ export function RideScreen() {
 
   const showsGps = inView && hasLocation;
   useEffect(() => (showsGps ? recorder.previewGps() : undefined), [showsGps, recorder]);
+  useSensorConnections();
 
   return (
     <View

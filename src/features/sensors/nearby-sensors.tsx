@@ -1,0 +1,79 @@
+import { useAtomValue } from 'jotai';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Search from 'lucide-react-native/icons/search';
+import { StyleSheet } from 'react-native';
+import { Row, Section } from '@/ui/list';
+import { Spinner } from '@/ui/spinner';
+import { Text } from '@/ui/text';
+import { radius, space, touch, useTheme } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { useAction } from '../notices/use-action';
+import { useServices } from '../use-services';
+import { describeSensor } from './describe-sensor';
+import type { DiscoveredSensor } from './platform';
+
+const WAKE_HINT =
+  'To wake a sensor, put on the strap, spin the wheel or turn the cranks. Disconnect it from other bike computers.';
+
+export function NearbySensors() {
+  const { sensors } = useServices();
+  const { status, discovered, errorMessage } = useAtomValue(sensors.scanAtom);
+  const paired = useAtomValue(sensors.pairedAtom);
+  const unpaired = discovered.filter(({ id }) => !paired.some((sensor) => sensor.id === id));
+  const isSearching = status === 'requestingPermission' || status === 'scanning';
+
+  if (status === 'idle') {
+    return (
+      <Section>
+        <Row icon={Search} tint="accent" title="Search for sensors" onPress={sensors.startScan} />
+      </Section>
+    );
+  }
+  return (
+    <Section title="Nearby" note={WAKE_HINT}>
+      {unpaired.map((sensor) => (
+        <NearbySensorRow key={sensor.id} sensor={sensor} />
+      ))}
+      {status === 'finished' && unpaired.length === 0 && <Row title="No new sensors found" />}
+      {status === 'failed' && (
+        <Row icon={CircleAlert} tint="danger" title="Could not search" detail={errorMessage} />
+      )}
+      {isSearching ? (
+        <Row icon={Search} tint="muted" title="Searching…">
+          <Spinner />
+        </Row>
+      ) : (
+        <Row icon={Search} tint="accent" title="Search again" onPress={sensors.startScan} />
+      )}
+    </Section>
+  );
+}
+
+function NearbySensorRow({ sensor }: { sensor: DiscoveredSensor }) {
+  const { colors } = useTheme();
+  const pair = useAction('Could not pair the sensor', useServices().sensors.pairSensor);
+  const { name, typeName, icon } = describeSensor(sensor);
+  return (
+    <Row icon={icon} title={name} detail={typeName}>
+      <Touchable
+        aria-label={`Pair ${name}`}
+        disabled={pair.busy}
+        onPress={() => pair.run(sensor)}
+        style={[styles.pairButton, { backgroundColor: colors.accent }]}
+      >
+        <Text variant="strong" color="onAccent">
+          Pair
+        </Text>
+      </Touchable>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  pairButton: {
+    minHeight: touch.min,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    borderRadius: radius.md,
+  },
+});

@@ -1,3 +1,0 @@
-export function unbuilt(): never {
-  throw new Error('This part is not built yet.');
-}
