@@ -22,8 +22,8 @@ test.each([
   ['a gentle approach', '3@1 2@6 2@1', ['3.0–5.0']],
   ['a short dip in a long climb', '3@7 0.2@-4 3@7', ['0.0–6.2']],
   ['two hills with a valley between', '1@7 1@-5 1@7', ['0.0–1.0', '2.0–3.0']],
-  ['a wall at the end of a long drag', '15@2 1@9 1@0', ['15.0–16.0']],
-  ['a false flat', '10@2', []],
+  ['a steep section after a long shallow one', '15@2.3 1@9 1@0', ['15.0–16.0']],
+  ['a grade below the minimum', '10@2.5', []],
   ['a bridge', '1@0 0.2@8 0.2@-8 1@0', []],
 ])('%s (%s) has climbs at km %j', async (_, text, expected) => {
   const km = (alongM: number) => (alongM / 1000).toFixed(1);

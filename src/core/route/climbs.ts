@@ -4,10 +4,10 @@ import type { Climb } from './route';
 const MIN_LENGTH_M = 500;
 const MIN_HEIGHT_M = 25;
 const MIN_GRADE = 0.03;
-/** Gentler road before or after a climb is not part of it. */
-const EDGE_GRADE = 0.015;
-/** A dip or a flat ends a climb once it undoes this share of the climb so far. */
-const RESPITE = { share: 0.2, minM: 8, maxM: 50 };
+/** Road below this grade is trimmed from both ends of a climb. */
+const EDGE_GRADE = 0.02;
+/** A dip or a flat ends a climb once it loses `ratio` of the gain so far, clamped to this range. */
+const MAX_DIP = { ratio: 0.2, minM: 8, maxM: 30 };
 
 /** By the usual score of length times grade, which comes to the height. */
 const CATEGORIES = [
@@ -50,8 +50,8 @@ function findRises(altsM: number[], riseM: number): [number, number][] {
     if (hereM > tiltedM[top]!) {
       top = index;
       const gainM = hereM - tiltedM[foot]!;
-      const respiteM = clamp(RESPITE.share * gainM, RESPITE.minM, RESPITE.maxM);
-      endsBelowM = hereM - Math.min(gainM, respiteM);
+      const maxDipM = clamp(MAX_DIP.ratio * gainM, MAX_DIP.minM, MAX_DIP.maxM);
+      endsBelowM = hereM - Math.min(gainM, maxDipM);
     } else if (hereM <= endsBelowM) {
       if (top > foot) rises.push([foot, top]);
       foot = top = index;

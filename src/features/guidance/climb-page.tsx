@@ -17,7 +17,7 @@ import { describeClimb } from '../routes/describe';
 import { useSettings } from '../settings/use-settings';
 import { useServices } from '../use-services';
 
-const LOOK_AHEAD_M = 100;
+const LOOK_AHEAD_M = 200;
 /** A shorter page gives its room to the chart, which shows the grades too. */
 const MIN_HEIGHT_FOR_GRADES_PT = 430;
 

@@ -16,6 +16,7 @@ const SECTION_LENGTHS = [0.05, 0.1, 0.2, 0.25, 0.5, 1, 2, 5, 10];
 const MIN_SECTION_PT = 32;
 const MIN_LABELLED_PT = 26;
 const AXIS_PT = 22;
+const GRADE_LABEL_HEIGHT_PT = 30;
 const RIDER_PT = 10;
 /** The chart closes in on what is left of a long climb, but no further than this. */
 const CLOSEST_VIEW_M = 2000;
@@ -47,26 +48,40 @@ export function ClimbChart(props: Props) {
 function Drawing({ profile, climb, units, riderM, width, height }: Props & Size) {
   const { colors } = useTheme();
   const topM = topOfM(climb);
-  const wantedM = Math.min(climb.lengthM, Math.max(topM - (riderM ?? 0), CLOSEST_VIEW_M));
+  const visibleLengthM = Math.min(climb.lengthM, Math.max(topM - (riderM ?? 0), CLOSEST_VIEW_M));
   const sectionM =
     SECTION_LENGTHS.map((length) => length * DISTANCE_UNIT[units].inSi).find(
-      (lengthM) => (lengthM / wantedM) * width >= MIN_SECTION_PT,
-    ) ?? wantedM;
-  const fromM = Math.max(climb.startM, topM - Math.ceil(wantedM / sectionM + 0.5) * sectionM);
+      (lengthM) => (lengthM / visibleLengthM) * width >= MIN_SECTION_PT,
+    ) ?? visibleLengthM;
+  const fromM = Math.max(
+    climb.startM,
+    topM - Math.ceil(visibleLengthM / sectionM + 0.5) * sectionM,
+  );
   const groundY = height - AXIS_PT;
   const hill = useMemo(
-    () => shapeHill(profile, fromM, topM, { width, height: groundY, above: 26, below: 36 }),
+    () =>
+      shapeHill(profile, fromM, topM, {
+        width,
+        height: groundY,
+        above: 26,
+        below: GRADE_LABEL_HEIGHT_PT + RIDER_PT,
+      }),
     [profile, fromM, topM, width, groundY],
   );
   const rider =
-    riderM === undefined ? null : { ...hill.pointAt(riderM), behind: hill.area(fromM, riderM) };
+    riderM === undefined
+      ? null
+      : {
+          ...hill.pointAt(riderM),
+          completedPath: hill.area(fromM, riderM, groundY - GRADE_LABEL_HEIGHT_PT),
+        };
   const layout = { profile, units, hill, fromM, topM, sectionM, groundY };
   return (
     <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
       <Sections {...layout} />
       {rider && (
         <>
-          <Path d={rider.behind} fill={colors.instrument} opacity={0.7} />
+          <Path d={rider.completedPath} fill={colors.instrument} opacity={0.7} />
           <Circle
             cx={clamp(rider.x, RIDER_PT, width - RIDER_PT)}
             cy={rider.y}

@@ -35,7 +35,8 @@ export function shapeHill(profile: RouteProfile, fromM: number, toM: number, fra
     );
   }
 
-  const altsM = spread(fromM, toM).map((alongM) => altitudeAtM(profile, alongM));
+  const { stepM } = profile;
+  const altsM = profile.altsM.slice(Math.floor(fromM / stepM), Math.round(toM / stepM) + 1);
   const lowestM = Math.min(...altsM);
   const highestM = Math.max(...altsM);
   const ptPerHeightM = (height - above - below) / Math.max(highestM - lowestM, MIN_HEIGHT_RANGE_M);
@@ -56,7 +57,7 @@ export function shapeHill(profile: RouteProfile, fromM: number, toM: number, fra
     pointAt,
     /** SVG paths. */
     skyline,
-    area: (startM: number, endM: number) =>
-      `${skyline(startM, endM)}V${height}H${pointAt(startM).x.toFixed(1)}Z`,
+    area: (startM: number, endM: number, baselineY = height) =>
+      `${skyline(startM, endM)}V${baselineY}H${pointAt(startM).x.toFixed(1)}Z`,
   };
 }
