@@ -5,6 +5,7 @@ import { routeGpx } from './route-gpx';
 
 export function RoutesPanel({ phone: { routes } }: PanelProps) {
   const nextFile = useKnob(routes.nextFile);
+  const lastNotificationTitle = useKnob(routes.notificationTitles).at(-1);
   useEffect(() => routes.dialog.set(openFileDialog), [routes]);
   return (
     <Panel title="Route files">
@@ -14,6 +15,7 @@ export function RoutesPanel({ phone: { routes } }: PanelProps) {
       <button onClick={() => routes.nextFile.set(nextFile ? null : demoLoopFile())}>
         {nextFile ? 'Use the file dialog' : 'Offer the demo loop'}
       </button>
+      {lastNotificationTitle && <p>Last notification: {lastNotificationTitle}</p>}
     </Panel>
   );
 }

@@ -1,4 +1,5 @@
 import { createFilePicker } from '@/platform/routes/file-picker';
+import { createRouteNotifier } from '@/platform/routes/route-notifier';
 import { createKnob } from '../memory';
 import type { World } from '../world';
 
@@ -10,7 +11,7 @@ export function createRoutesStandIns(_: World) {
   /** The picker's copies in the app's cache, by address. */
   const cache = new Map<string, File>();
 
-  const platform = createFilePicker({
+  const pickRouteFile = createFilePicker({
     async getDocumentAsync() {
       const file = nextFile.get() ?? (await dialog.get()());
       nextFile.set(null);
@@ -40,5 +41,19 @@ export function createRoutesStandIns(_: World) {
       }
     },
   });
-  return { platform, nextFile, dialog, cache };
+
+  const notificationTitles = createKnob<string[]>([]);
+  const showRouteNotification = createRouteNotifier(
+    {
+      async scheduleNotificationAsync({ identifier = crypto.randomUUID(), content }) {
+        notificationTitles.set([...notificationTitles.get(), content.title ?? '']);
+        return identifier;
+      },
+      setNotificationChannelAsync: async () => null,
+    },
+    'ios',
+  );
+
+  const platform = { pickRouteFile, showRouteNotification };
+  return { platform, nextFile, dialog, cache, notificationTitles };
 }

@@ -73,6 +73,19 @@ test('a detour raises one alert within 10 s of passing 50 m, and one on rejoinin
 });
 
 test.each([
+  { appActive: false, expected: ['Off route', 'Back on route'] },
+  { appActive: true, expected: [] },
+])(
+  'with appActive $appActive, a detour posts the notifications $expected',
+  async ({ appActive, expected }) => {
+    const { app, rideOn } = await setOff('0,0 300,0 300,200 500,200 500,0 900,0');
+    app.phone.world.appActive.set(appActive);
+    await rideOn(1250);
+    expect(app.phone.routes.notificationTitles.get()).toEqual(expected);
+  },
+);
+
+test.each([
   ['on the way home', '0,0 3000,0 0,0', { offRoute: false, remainingM: about(1900) }],
   ['off the route', '0,0 3000,0 2400,0 2400,900', { offRoute: true, remainingM: about(2400) }],
 ])('a restart %s finds the homeward leg, and repeats no alert', async (_, ridden, expected) => {

@@ -6,6 +6,12 @@ import type { Climb, Guidance } from '@/core/route/route';
 import type { Basics } from '../basics';
 import type { Recorder } from '../recording/recorder';
 import type { RoutesService } from '../routes/service';
+import {
+  BACK_ON_ROUTE_ALERT,
+  OFF_ROUTE_ALERT,
+  showRouteAlert,
+  type RouteAlertDependencies,
+} from './route-alerts';
 import { trackProgress, type Progress } from './tracking';
 
 export interface GuidanceService {
@@ -16,19 +22,21 @@ export interface GuidanceService {
   events: Emitter<{ offRoute: void; backOnRoute: void; climbStarted: Climb }>;
 }
 
-type Needs = Pick<Basics, 'store' | 'clock' | 'notices' | 'vibrate'> & {
-  routes: RoutesService;
-  recorder: Recorder;
-};
+type Dependencies = Pick<Basics, 'clock'> &
+  RouteAlertDependencies & {
+    routes: RoutesService;
+    recorder: Recorder;
+  };
 
-export async function createGuidanceService(needs: Needs): Promise<GuidanceService> {
-  const { routes, recorder } = needs;
+export async function createGuidanceService(dependencies: Dependencies): Promise<GuidanceService> {
+  const { routes, recorder } = dependencies;
   const events: GuidanceService['events'] = mitt();
-  giveRidesTheirRoute(needs);
-  alertTheRider(needs, events);
+  giveRidesTheirRoute(dependencies);
+  events.on('offRoute', () => showRouteAlert(dependencies, OFF_ROUTE_ALERT));
+  events.on('backOnRoute', () => showRouteAlert(dependencies, BACK_ON_ROUTE_ALERT));
 
   let announced: Climb | undefined;
-  const progressAtom = trackProgress(needs, (from, { route, status, alongM }) => {
+  const progressAtom = trackProgress(dependencies, (from, { route, status, alongM }) => {
     if (status === 'off' && from.status !== 'off') events.emit('offRoute');
     if (status === 'on' && from.status === 'off') events.emit('backOnRoute');
     if (from.status === 'away') announced = undefined;
@@ -54,7 +62,7 @@ export async function createGuidanceService(needs: Needs): Promise<GuidanceServi
   };
 }
 
-function giveRidesTheirRoute({ store, routes, recorder, notices }: Needs) {
+function giveRidesTheirRoute({ store, routes, recorder, notices }: Dependencies) {
   function sync() {
     const riding = store.get(recorder.rideAtom) !== null;
     const routeId = riding ? (store.get(routes.activeRouteAtom)?.id ?? null) : null;
@@ -68,19 +76,4 @@ function giveRidesTheirRoute({ store, routes, recorder, notices }: Needs) {
   store.sub(recorder.rideAtom, sync);
   store.sub(routes.activeRouteAtom, sync);
   sync();
-}
-
-function alertTheRider({ notices, vibrate }: Needs, events: GuidanceService['events']) {
-  events.on('offRoute', () => {
-    vibrate('warning');
-    notices.show({
-      tone: 'warning',
-      title: 'Off route',
-      detail: 'Turn back, or find the route on the map.',
-    });
-  });
-  events.on('backOnRoute', () => {
-    vibrate('success');
-    notices.show({ tone: 'success', title: 'Back on route' });
-  });
 }

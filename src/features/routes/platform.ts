@@ -8,4 +8,6 @@ export interface PickedFile extends RouteFile {
 export interface RoutesPlatform {
   /** Null if the rider closes the picker. */
   pickRouteFile(): Promise<PickedFile | null>;
+  /** Posts a system notification with a sound. It replaces the previous one. */
+  showRouteNotification(content: { title: string; body?: string }): Promise<void>;
 }

@@ -67,6 +67,18 @@ describe('connecting', () => {
     );
     expect(connected(await device.launch())).toBe(true);
   });
+
+  test('a keychain read that failed at launch is retried in the foreground', async () => {
+    const { device, wait } = await launchConnected();
+    const app = await device.launch(({ strava, world }) => {
+      world.appActive.set(false);
+      strava.keychainBroken.set(true);
+    });
+    app.phone.strava.keychainBroken.set(false);
+    app.phone.world.appActive.set(true);
+    await wait(0);
+    expect(connected(app)).toBe(true);
+  });
 });
 
 describe('refreshing', () => {

@@ -29,10 +29,21 @@ export async function openAccount(needs: AccountNeeds, onRevoked: () => Promise<
   const relay = createRelayClient(needs);
   // Each refresh kills the refresh token before it, so nothing here may overlap.
   const inTurn = createSerialQueue();
-  const secretsAtom = atom(await readSecrets(stravaVault));
+  const secretsAtom = atom<Secrets>({});
+  let isLoaded = false;
   /** The only copy of the living tokens, from a refresh until the vault has taken them. */
   let unsaved: Secrets | undefined;
   const secrets = () => unsaved ?? store.get(secretsAtom);
+
+  /** A failed read must not block start-up, so it is retried at the next `catchUp` or `connect`. */
+  async function loadSecrets() {
+    if (isLoaded) return;
+    const stored = await readSecrets(stravaVault).catch(() => null);
+    if (!stored) return;
+    isLoaded = true;
+    store.set(secretsAtom, stored);
+  }
+  await loadSecrets();
 
   async function save(next: Secrets) {
     await stravaVault.write(next.account || next.tokenToRevoke ? JSON.stringify(next) : null);
@@ -70,6 +81,7 @@ export async function openAccount(needs: AccountNeeds, onRevoked: () => Promise<
   }
 
   async function connect(): Promise<boolean> {
+    await loadSecrets();
     if (secrets().account) return true;
     // Done any later, it would end the new connection too.
     await finishRevoking();
@@ -85,6 +97,7 @@ export async function openAccount(needs: AccountNeeds, onRevoked: () => Promise<
   }
 
   async function catchUp() {
+    await loadSecrets();
     const { account } = secrets();
     if (!account) await finishRevoking();
     else if (clock.nowMs() / 1000 - account.expiresAt > LONGEST_UNCHECKED_S) await accessToken();
@@ -103,11 +116,6 @@ export async function openAccount(needs: AccountNeeds, onRevoked: () => Promise<
   };
 }
 
-/** A vault that cannot be read must not stop a ride from being recorded. */
 async function readSecrets(vault: Vault): Promise<Secrets> {
-  try {
-    return secretsSchema.parse(JSON.parse((await vault.read()) ?? '{}'));
-  } catch {
-    return {};
-  }
+  return secretsSchema.parse(JSON.parse((await vault.read()) ?? '{}'));
 }

@@ -38,6 +38,7 @@ export async function createStravaService(needs: Needs) {
   catchUp();
   store.sub(needs.appActiveAtom, () => store.get(needs.appActiveAtom) && catchUp());
   network.watchOnline((online) => online && account.catchUp());
+  store.sub(account.connectedAtom, uploader.wake);
   rides.events.on('added', uploader.wake);
   rides.events.on('removed', uploader.wake);
 
@@ -46,9 +47,7 @@ export async function createStravaService(needs: Needs) {
     if (!(await pro.gate('strava'))) return false;
     if (store.get(account.connectedAtom)) return true;
     if (!(await network.isOnline())) throw new Error('You are offline. Connect once you are back.');
-    const connected = await account.connect();
-    uploader.wake();
-    return connected;
+    return account.connect();
   }
 
   return {
