@@ -1,4 +1,6 @@
 import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { useAction } from '../notices/use-action';
 import { useServices } from '../use-services';
 import { usePermission } from './use-permission';
 
@@ -10,15 +12,18 @@ const APPROXIMATE = {
 
 /** Shows while location is missing or too rough to record. */
 export function LocationBanner() {
-  const { status, change } = usePermission(useServices().permissions.location);
+  const { permissions, openSystemSettings } = useServices();
+  const { status, change } = usePermission(permissions.location);
+  const open = useAction('Could not open the settings', openSystemSettings);
   if (status === 'granted') return null;
-  // The system's settings list no Location switch for an app that has never asked.
-  const label = status === 'undetermined' ? 'Allow location' : 'Open system settings';
   return (
     <Banner
       tone="warning"
       {...(status === 'limited' ? APPROXIMATE : OFF)}
-      action={{ label, onPress: change }}
-    />
+      action={{ label: 'Open system settings', onPress: open.run }}
+    >
+      {/* iOS lists no Location switch for an app that has never asked. */}
+      {status === 'undetermined' && <Button label="Allow location" onPress={change} />}
+    </Banner>
   );
 }
