@@ -5,6 +5,7 @@ import { DATABASE_FILE, sqliteConnection } from '@/platform/basics/sqlite';
 import { startServices } from '@/root/services';
 import { createStandInPhone } from '../phone';
 import { createWorld } from '../world';
+import { storeBlobsAsText } from './blobs-as-text';
 import { startRunningClock } from './running-clock';
 
 export type Workbench = ReturnType<typeof startWorkbench>;
@@ -32,7 +33,7 @@ export function startWorkbench() {
 
 async function connectDatabase() {
   await claimDatabase();
-  return sqliteConnection(await openDatabaseAsync(DATABASE_FILE));
+  return storeBlobsAsText(sqliteConnection(await openDatabaseAsync(DATABASE_FILE)));
 }
 
 /** Only one tab can have the database open. The wait lets a reloaded page's old self leave. */
