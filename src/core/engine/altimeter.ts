@@ -1,14 +1,106 @@
-import type { Sample } from '../ride/log';
+import { LowPassFilter } from './low-pass-filter';
+import type { TimedFix } from './outlier-filter';
+import { SENSOR_TIMEOUT_MS } from './thresholds';
 
+/** The cutoff period, 25 s, is longer than a gust and shorter than a hill. */
+const PRESSURE_TIME_CONSTANT_S = 4;
+
+/** The GPS time constant is proportional to the variance: 3 s at a `vAccM` of 3, and 19 s at 8. */
+const GPS_TIME_CONSTANT_S_PER_M2 = 0.3;
+
+/** Suppresses one-sample spikes and altitudes rounded to whole metres. */
+const MIN_GPS_TIME_CONSTANT_S = 2;
+
+/** GPS altitude errors are correlated for about this long, so one such span is one measurement. */
+const GPS_CORRELATION_TIME_S = 60;
+
+/** Weather changes pressure altitude by about 5 m in an hour. */
+const WEATHER_VARIANCE_M2_PER_S = 5 ** 2 / 3600;
+
+/** No satellite is below the horizon, so the vertical error is about twice the horizontal error. */
+const VERTICAL_TO_HORIZONTAL_ERROR = 2;
+
+/** Altitude from the barometer's changes and the GPS level, or from GPS alone. */
 export class Altimeter {
   altM: number | null = null;
+  /** The sum of the filtered changes. Calibration and a change of source do not affect it. */
+  relativeAltM: number | null = null;
+  private pressureFilter: LowPassFilter | null = null;
+  private lastPressureMs = -Infinity;
+  private gpsAltM: number | null = null;
+  private initialGpsAccuracyM = Infinity;
+  private lastFixMs = -Infinity;
+  /** GPS altitude minus pressure altitude, estimated by a scalar Kalman filter. */
+  private offset: { valueM: number; varianceM2: number } | null = null;
 
-  read({ fix }: Sample): void {
-    if (fix === null || fix.altM === null) return;
-    this.altM = this.altM === null ? fix.altM : this.altM + (fix.altM - this.altM) / 5;
+  addSample(tMs: number, pressureHpa: number | null, fixes: TimedFix[], isTravelling: boolean) {
+    if (tMs - this.lastPressureMs > SENSOR_TIMEOUT_MS) this.pressureFilter = null;
+    if (pressureHpa !== null && pressureHpa > 0) this.addPressure(tMs, pressureHpa);
+    for (const fix of fixes) this.addFix(fix, isTravelling);
+
+    const { pressureFilter, offset } = this;
+    if (pressureFilter && offset) this.altM = pressureFilter.output + offset.valueM;
+    else if (this.gpsAltM !== null) this.altM = this.gpsAltM;
   }
 
-  restart(): void {
-    this.altM = null;
+  /** After a pause the altitude is unknown, but the barometer's calibration is still valid. */
+  resetFilters(): void {
+    this.altM = this.relativeAltM = null;
+    this.pressureFilter = this.gpsAltM = null;
   }
+
+  private addPressure(tMs: number, pressureHpa: number): void {
+    const altM = getStandardAltitudeM(pressureHpa);
+    const intervalS = (tMs - this.lastPressureMs) / 1000;
+    this.lastPressureMs = tMs;
+    this.relativeAltM ??= 0;
+    if (this.pressureFilter) {
+      this.relativeAltM += this.pressureFilter.addInput(altM, intervalS, PRESSURE_TIME_CONSTANT_S);
+    } else {
+      this.pressureFilter = new LowPassFilter(altM);
+      this.gpsAltM = null;
+    }
+  }
+
+  private addFix({ tMs, fix }: TimedFix, isTravelling: boolean): void {
+    if (fix.altM === null) return;
+    const accuracyM = Math.max(1, fix.vAccM ?? VERTICAL_TO_HORIZONTAL_ERROR * fix.hAccM);
+    const intervalS = (tMs - this.lastFixMs) / 1000;
+    this.lastFixMs = tMs;
+    this.relativeAltM ??= 0;
+
+    if (this.pressureFilter) {
+      this.updateOffset(fix.altM - this.pressureFilter.output, accuracyM, intervalS);
+    } else if (this.gpsAltM === null || accuracyM < this.initialGpsAccuracyM / 2) {
+      // Convergence after a cold start is not ascent, so a much better fix restarts the filter.
+      this.gpsAltM = fix.altM;
+      this.initialGpsAccuracyM = accuracyM;
+    } else if (isTravelling) {
+      const timeConstantS = Math.max(
+        MIN_GPS_TIME_CONSTANT_S,
+        GPS_TIME_CONSTANT_S_PER_M2 * accuracyM * accuracyM,
+      );
+      const changeM = ((fix.altM - this.gpsAltM) * intervalS) / (intervalS + timeConstantS);
+      this.gpsAltM += changeM;
+      this.relativeAltM += changeM;
+    }
+  }
+
+  private updateOffset(measuredM: number, accuracyM: number, intervalS: number): void {
+    const { offset } = this;
+    const measuredVarianceM2 = accuracyM * accuracyM * GPS_CORRELATION_TIME_S;
+    if (!offset) {
+      this.offset = { valueM: measuredM, varianceM2: measuredVarianceM2 };
+      return;
+    }
+    const priorVarianceM2 = offset.varianceM2 + WEATHER_VARIANCE_M2_PER_S * intervalS;
+    const gain = priorVarianceM2 / (priorVarianceM2 + measuredVarianceM2);
+    offset.valueM += (measuredM - offset.valueM) * gain;
+    offset.varianceM2 = measuredVarianceM2 * gain;
+  }
+}
+
+/** The International Standard Atmosphere. */
+function getStandardAltitudeM(pressureHpa: number): number {
+  return 44_330.8 * (1 - (pressureHpa / 1013.25) ** 0.190263);
 }

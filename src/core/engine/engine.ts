@@ -1,27 +1,29 @@
 import type { LogEntry, RideSettings, Sample } from '../ride/log';
 import type { Pause, RideResult, TrackPoint } from '../ride/ride';
-import type { CurrentValues, LiveRide, SegmentTotals } from '../ride/totals';
+import type { LiveRide, SegmentTotals } from '../ride/totals';
 import { defaultSettings } from '../settings';
+import type { Accumulator, Movement } from './accumulator';
 import { Altimeter } from './altimeter';
-import { Effort } from './effort';
 import { energyOfWorkKcal, pedallingForceN } from './energy';
-import { Ledger, type Leg } from './ledger';
-import { Odometer } from './odometer';
-import { Terrain } from './terrain';
+import { MotionTracker, type Motion } from './motion-tracker';
+import { Segmenter } from './segmenter';
+import { SensorTracker } from './sensor-tracker';
+import { TrackBuilder } from './track-builder';
 
 export interface RideListener {
+  /** Called in time order, up to 20 s after the point's sample. Pause and finish flush all points. */
   onPoint?(point: TrackPoint, timerTimeS: number): void;
   onSplit?(finished: SegmentTotals): void;
 }
 
 export interface RideEngine {
-  /** Takes the log's entries in time order. */
+  /** Takes the log's entries in time order. A sample older than the last entry is ignored. */
   apply(entry: LogEntry): void;
   snapshot(): LiveRide;
   result(): Omit<RideResult, 'profile' | 'lines'>;
 }
 
-/** A fold over a ride's log. It reads no clock, so a replay gives what the rider saw. */
+/** A fold over a ride's log. It reads no clock, so a replay gives the same values as the live ride. */
 export function createRideEngine(listener: RideListener = {}): RideEngine {
   return new Engine(listener);
 }
@@ -29,157 +31,170 @@ export function createRideEngine(listener: RideListener = {}): RideEngine {
 class Engine implements RideEngine {
   private state: 'recording' | 'paused' | 'finished' = 'recording';
   private settings: RideSettings = defaultSettings('metric');
+  private lastPointMs = -Infinity;
   private readonly pauses: Pause[] = [];
-  private readonly ledger = new Ledger();
-  private readonly effort = new Effort();
-  private readonly odometer = new Odometer();
+  private readonly segmenter = new Segmenter();
+  private readonly sensors = new SensorTracker();
   private readonly altimeter = new Altimeter();
-  private terrain = new Terrain();
+  private readonly track: TrackBuilder;
+  private motionTracker: MotionTracker;
 
-  constructor(private readonly listener: RideListener) {}
+  constructor(private readonly listener: RideListener) {
+    this.track = new TrackBuilder((point, timerTimeS) => listener.onPoint?.(point, timerTimeS));
+    this.motionTracker = this.createMotionTracker();
+  }
 
   apply = (entry: LogEntry): void => {
     if (this.state === 'finished') return;
-    const { ledger } = this;
-    const wasOpen = ledger.openIndex;
-    this.passTime(entry.tMs);
-    if (entry.kind === 'sample') this.read(entry);
-    else if (entry.kind === 'lap') ledger.split('manual');
-    else if (entry.kind === 'pause') this.pause();
-    else if (entry.kind === 'resume') this.resume();
-    else if (entry.kind === 'settings') {
-      this.settings = entry.settings;
-      ledger.autoSegment = entry.settings.autoSegment;
-    } else {
-      this.state = 'finished';
-      ledger.dropEmptyEnd();
-    }
-    for (let index = wasOpen; index < ledger.openIndex; index++) {
-      this.listener.onSplit?.(ledger.segmentTotals(index));
+    const { segmenter } = this;
+    const firstIndex = segmenter.currentIndex;
+    this.advanceTime(entry.tMs);
+
+    if (entry.kind === 'sample') this.addSample(entry);
+    else if (entry.kind === 'settings') this.setSettings(entry.settings);
+    else if (entry.kind === 'lap') segmenter.startSegment('manual');
+    else if (entry.kind === 'pause') this.pauseRide();
+    else if (entry.kind === 'resume') this.resumeRide();
+    else this.finishRide();
+
+    for (let index = firstIndex; index < segmenter.currentIndex; index++) {
+      this.listener.onSplit?.(segmenter.getSegmentTotals(index));
     }
   };
 
   snapshot = (): LiveRide => {
-    const { ledger } = this;
+    const { segmenter, sensors } = this;
+    const { currentIndex } = segmenter;
     return {
-      now: this.currentValues(),
-      ride: ledger.rideTotals(),
-      segment: ledger.segmentTotals(ledger.openIndex),
-      previousSegment: ledger.openIndex > 0 ? ledger.segmentTotals(ledger.openIndex - 1) : null,
+      now: Object.assign(this.motionTracker.getCurrentValues(segmenter.elapsedMs), {
+        hr: sensors.hr,
+        cadenceRpm: sensors.cadenceRpm,
+        powerW: sensors.powerW,
+        power3sW: sensors.getMeanPowerW(3),
+        power10sW: sensors.getMeanPowerW(10),
+        power30sW: sensors.getMeanPowerW(30),
+      }),
+      ride: segmenter.getRideTotals(),
+      segment: segmenter.getSegmentTotals(currentIndex),
+      previousSegment: currentIndex > 0 ? segmenter.getSegmentTotals(currentIndex - 1) : null,
     };
   };
 
   result = () => {
-    const { ledger, effort } = this;
+    const { segmenter, sensors } = this;
+    const length = segmenter.currentIndex + 1;
     return {
-      totals: ledger.rideTotals(),
-      segments: Array.from({ length: ledger.openIndex + 1 }, (_, i) => ledger.segmentTotals(i)),
+      totals: segmenter.getRideTotals(),
+      segments: Array.from({ length }, (_, index) => segmenter.getSegmentTotals(index)),
       pauses: this.pauses.map((pause) => ({ ...pause })),
       settings: this.settings,
-      hrZoneTimesS: effort.hrZoneTimesMs.map((ms) => ms / 1000),
-      powerZoneTimesS: effort.powerZoneTimesMs.map((ms) => ms / 1000),
+      hrZoneTimesS: sensors.hrZoneTimesMs.map((timeMs) => timeMs / 1000),
+      powerZoneTimesS: sensors.powerZoneTimesMs.map((timeMs) => timeMs / 1000),
     };
   };
 
-  private pause(): void {
-    if (this.state === 'paused') return;
-    this.state = 'paused';
-    this.pauses.push({ startMs: this.ledger.nowMs, endMs: this.ledger.nowMs });
+  private createMotionTracker(): MotionTracker {
+    return new MotionTracker(this.segmenter.elapsedMs, this.altimeter, (projected) => {
+      if (this.state === 'recording') this.track.addProjectedFix(projected);
+    });
   }
 
-  private resume(): void {
+  private setSettings(settings: RideSettings): void {
+    this.settings = settings;
+    this.segmenter.autoSegment = settings.autoSegment;
+  }
+
+  private pauseRide(): void {
+    if (this.state === 'paused') return;
+    this.flushTrack();
+    this.state = 'paused';
+    this.sensors.resetMeanPower();
+    this.pauses.push({ startMs: this.segmenter.elapsedMs, endMs: this.segmenter.elapsedMs });
+  }
+
+  private resumeRide(): void {
     if (this.state === 'recording') return;
     this.state = 'recording';
-    this.odometer.restart(this.ledger.nowMs);
-    this.altimeter.restart();
-    this.terrain = new Terrain();
+    this.altimeter.resetFilters();
+    this.motionTracker = this.createMotionTracker();
   }
 
-  /** Moves on in steps that end where a reading expires or a segment runs out of time. */
-  private passTime(toMs: number): void {
-    const { ledger, effort } = this;
-    if (this.state === 'paused' && toMs > ledger.nowMs) {
-      this.pauses[this.pauses.length - 1]!.endMs = ledger.nowMs = toMs;
-      effort.expire(toMs);
+  private finishRide(): void {
+    this.flushTrack();
+    this.state = 'finished';
+    this.segmenter.removeEmptyLastSegment();
+  }
+
+  private flushTrack(): void {
+    this.motionTracker.closeChord();
+    this.track.flushPoints();
+  }
+
+  /** Advances in steps that end at each sensor expiry and each time split. */
+  private advanceTime(targetMs: number): void {
+    const { segmenter, sensors } = this;
+    if (this.state === 'paused' && targetMs > segmenter.elapsedMs) {
+      this.pauses.at(-1)!.endMs = segmenter.elapsedMs = targetMs;
+      sensors.expireValues(targetMs);
     }
-    while (ledger.nowMs < toMs) {
-      const splitMs = ledger.timeSplitDueMs();
-      const untilMs = Math.min(toMs, splitMs, effort.nextExpiryMs());
-      effort.hold(untilMs - ledger.nowMs, this.settings, ledger.ride, ledger.open.tally);
-      ledger.timerMs += untilMs - ledger.nowMs;
-      ledger.nowMs = untilMs;
-      effort.expire(untilMs);
-      if (untilMs === splitMs) ledger.split('time');
+    while (segmenter.elapsedMs < targetMs) {
+      const splitMs = segmenter.getNextTimeSplitMs();
+      const endMs = Math.min(targetMs, splitMs, sensors.getNextExpiryMs());
+      const durationMs = endMs - segmenter.elapsedMs;
+      const segment = segmenter.getAccumulatorAt(endMs);
+      sensors.integrateValues(durationMs, this.settings, segmenter.ride, segment);
+      segmenter.timerMs += durationMs;
+      segmenter.elapsedMs = endMs;
+      sensors.expireValues(endMs);
+      if (endMs === splitMs) segmenter.startSegment('time');
     }
   }
 
-  private read(sample: Sample): void {
-    const { ledger, effort, odometer, altimeter } = this;
-    if (sample.tMs < ledger.nowMs) return;
-    effort.read(sample);
-    const leg = odometer.read(sample);
-    altimeter.read(sample);
+  private addSample(sample: Sample): void {
+    if (sample.tMs < this.segmenter.elapsedMs) return;
+    this.sensors.addSample(sample);
+    const motion = this.motionTracker.addSample(sample);
     if (this.state === 'paused') return;
 
-    if (leg) ledger.addLeg(leg, this.unmeteredEnergyKcal(leg));
-    const { ride } = ledger;
-    const segment = ledger.open.tally;
-    const { speedMps } = odometer;
-    const { altM } = altimeter;
-    ride.addSensors(effort, 0);
-    segment.addSensors(effort, 0);
-    if (speedMps !== null) {
-      ride.addSpeed(speedMps);
-      segment.addSpeed(speedMps);
-    }
-    if (altM !== null) {
-      const climbedM = this.terrain.read(sample.tMs, ride.distanceM, altM);
-      ride.addAltitude(altM, climbedM);
-      segment.addAltitude(altM, climbedM);
-    }
-
-    const fix = odometer.positionMs === sample.tMs ? odometer.position : null;
-    this.listener.onPoint?.(
-      {
-        tMs: sample.tMs,
-        lat: fix && fix.lat,
-        lon: fix && fix.lon,
-        hAccM: fix && fix.hAccM,
-        altM,
-        speedMps,
-        distanceM: ride.distanceM,
-        stretch: this.pauses.length,
-        hr: effort.hr,
-        cadenceRpm: effort.cadenceRpm,
-        powerW: effort.powerW,
-      },
-      ledger.timerMs / 1000,
-    );
+    const { segmenter } = this;
+    const { movement } = motion;
+    if (movement) segmenter.addMovement(movement, this.estimateEnergyKcal(movement));
+    this.addInstantValues(segmenter.ride, motion);
+    this.addInstantValues(segmenter.getAccumulatorAt(sample.tMs), motion);
+    if (sample.tMs > this.lastPointMs) this.addTrackPoint(sample.tMs, motion);
   }
 
-  private unmeteredEnergyKcal({ distanceM, movingMs }: Leg): number {
-    if (this.effort.powerW !== null || movingMs === 0) return 0;
-    const speedMps = (distanceM * 1000) / movingMs;
-    const forceN = pedallingForceN(speedMps, this.terrain.gradePercent(), this.settings.weightKg);
-    return energyOfWorkKcal(forceN * distanceM);
+  private addInstantValues(accumulator: Accumulator, motion: Motion): void {
+    accumulator.addSensorValues(this.sensors, 0);
+    accumulator.addAltitude(motion.altM, motion.altitudeChangeM);
+    if (motion.isSpeedCorroborated) accumulator.addSpeed(motion.speedMps!);
   }
 
-  private currentValues(): CurrentValues {
-    const { effort, terrain } = this;
-    const { position, speedMps } = this.odometer;
-    const { altM } = this.altimeter;
-    return {
-      position: position && { lat: position.lat, lon: position.lon },
-      speedMps,
+  private addTrackPoint(tMs: number, { altM, speedMps, hasValidFix }: Motion): void {
+    const { segmenter, sensors } = this;
+    const point = {
+      tMs,
+      lat: null,
+      lon: null,
+      hAccM: null,
       altM,
-      gradePercent: altM === null ? null : terrain.gradePercent(),
-      climbRateMps: altM === null ? null : terrain.climbRateMps(),
-      hr: effort.hr,
-      cadenceRpm: effort.cadenceRpm,
-      powerW: effort.powerW,
-      power3sW: effort.recentPowerW(3),
-      power10sW: effort.recentPowerW(10),
-      power30sW: effort.recentPowerW(30),
+      speedMps,
+      distanceM: segmenter.ride.distanceM,
+      stretch: this.pauses.length,
+      hr: sensors.hr,
+      cadenceRpm: sensors.cadenceRpm,
+      powerW: sensors.powerW,
     };
+    this.lastPointMs = tMs;
+    this.track.addPoint(point, segmenter.timerMs / 1000, hasValidFix);
+  }
+
+  /** Returns 0 while a power meter measures the energy. */
+  private estimateEnergyKcal({ distanceM, movingMs }: Movement): number {
+    if (this.sensors.powerW !== null || movingMs === 0) return 0;
+    const speedMps = (distanceM * 1000) / movingMs;
+    const gradePercent = this.motionTracker.getGradePercent() ?? 0;
+    const forceN = pedallingForceN(speedMps, gradePercent, this.settings.weightKg);
+    return energyOfWorkKcal(forceN * distanceM);
   }
 }

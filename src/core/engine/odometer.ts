@@ -1,50 +1,114 @@
-import { distanceBetweenM } from '../geo/position';
-import type { Fix, Sample } from '../ride/log';
-import type { Leg } from './ledger';
-import { TrailingRate } from './trailing-rate';
+import type { Sample } from '../ride/log';
+import type { Movement } from './accumulator';
+import type { ProjectedFixListener } from './chord';
+import { GpsOdometer } from './gps-odometer';
+import type { TimedFix } from './outlier-filter';
+import { MIN_MOVING_SPEED_MPS, SPEED_WINDOW_MS } from './thresholds';
+import { WheelOdometer } from './wheel-odometer';
 
-const WORST_ACCURACY_M = 30;
-const FASTEST_MPS = 35;
-const STOPPED_BELOW_MPS = 0.8;
-const SPEED_WINDOW_MS = 5000;
-
-/** Distance, speed and moving time, from the wheel where there is a sensor and from GPS elsewhere. */
+/**
+ * Distance, speed and moving time between two pauses. A rotating wheel has priority over GPS, and
+ * each source counts only what the other has not.
+ */
 export class Odometer {
-  speedMps: number | null = null;
-  position: Fix | null = null;
-  positionMs = -Infinity;
-  private speedMs = -Infinity;
-  private lastMs = 0;
-  private travelledM = 0;
-  private readonly recent = new TrailingRate(SPEED_WINDOW_MS / 1000);
+  /** Null until a fix is accepted. */
+  gps: GpsOdometer | null = null;
+  /** Whether the position is changing. It is false on a trainer. */
+  isTravelling = false;
+  private readonly wheel: WheelOdometer;
+  private countedUntilMs: number;
+  /** Wheel distance that the next GPS movement will also contain. */
+  private overlapM = 0;
+  /** GPS movement since the last wheel rotation. It is counted if the wheel times out. */
+  private fallback: Movement | null = null;
 
-  restart(tMs: number): void {
-    this.position = this.speedMps = null;
-    this.lastMs = tMs;
-    this.recent.clear();
+  constructor(
+    startMs: number,
+    private readonly onProjectedFix: ProjectedFixListener,
+  ) {
+    this.wheel = new WheelOdometer(startMs);
+    this.countedUntilMs = startMs;
   }
 
-  read({ tMs, fix, wheelM, wheelSpeedMps }: Sample): Leg | null {
-    if (tMs - this.speedMs > SPEED_WINDOW_MS) this.speedMps = null;
-    const gpsM = fix && this.follow(tMs, fix);
-    const distanceM = wheelM ?? gpsM;
-    if (distanceM === null) return null;
-    const fromMs = this.lastMs;
-    this.recent.mark(tMs / 1000, (this.travelledM += distanceM));
-    this.speedMps = wheelSpeedMps ?? fix?.speedMps ?? this.recent.rate() ?? 0;
-    this.speedMs = this.lastMs = tMs;
-    if (this.speedMps < STOPPED_BELOW_MPS) this.speedMps = 0;
-    return this.speedMps > 0 && distanceM > 0
-      ? { fromMs, distanceM, movingMs: tMs - fromMs }
-      : null;
+  addSample({ tMs, wheelM, wheelSpeedMps }: Sample, acceptedFixes: TimedFix[]): Movement | null {
+    const wasWheelActive = this.isWheelActive(tMs);
+    const gpsMovement = this.addFixes(acceptedFixes);
+    this.gps?.chord.closeIfExpired(tMs);
+    this.isTravelling = gpsMovement !== null || this.gps?.isMoving === true;
+    if (gpsMovement) {
+      gpsMovement.distanceM = Math.max(0, gpsMovement.distanceM - this.overlapM);
+      this.fallback = joinMovements(this.fallback, gpsMovement);
+    }
+    if (acceptedFixes.length > 0) this.overlapM = 0;
+
+    const wheelMovement =
+      wheelM === null ? null : this.wheel.addReading(tMs, wheelM, wheelSpeedMps);
+    // The interval of the first reading after a dropout is unknown, so GPS measures that sample.
+    if (gpsMovement && !wasWheelActive) return this.takeFallback();
+    if (!wheelMovement) return null;
+
+    if (acceptedFixes.length === 0) this.overlapM += wheelMovement.distanceM;
+    this.fallback = null;
+    this.countedUntilMs = tMs;
+    return wheelMovement;
   }
 
-  private follow(tMs: number, fix: Fix): number | null {
-    if (!(fix.hAccM >= 0 && fix.hAccM <= WORST_ACCURACY_M)) return null;
-    const distanceM = this.position ? distanceBetweenM(this.position, fix) : 0;
-    if (distanceM > (FASTEST_MPS * (tMs - this.positionMs)) / 1000) return null;
-    this.position = fix;
-    this.positionMs = tMs;
-    return distanceM;
+  /** Null when no source has measured a speed within `SPEED_WINDOW_MS`. */
+  getSpeedMps(nowMs: number): number | null {
+    const { gps, wheel } = this;
+    let speedMps: number;
+    if (gps && nowMs - gps.latest.tMs <= SPEED_WINDOW_MS && !this.isWheelActive(nowMs)) {
+      speedMps = gps.getSpeedMps();
+    } else if (nowMs - wheel.lastReadingMs <= SPEED_WINDOW_MS) {
+      speedMps = wheel.speedMps;
+    } else {
+      return null;
+    }
+    return speedMps < MIN_MOVING_SPEED_MPS ? 0 : speedMps;
   }
+
+  /** Whether the speed was measured at `nowMs` and can count as a maximum. */
+  isSpeedCorroborated(nowMs: number): boolean {
+    const { gps } = this;
+    if (this.isWheelActive(nowMs)) return this.wheel.lastReadingMs === nowMs;
+    return gps?.latest.tMs === nowMs && gps.isMoving && gps.speedometer.isCorroborated;
+  }
+
+  private isWheelActive(nowMs: number): boolean {
+    return nowMs - this.wheel.lastRotationMs <= SPEED_WINDOW_MS;
+  }
+
+  private addFixes(fixes: TimedFix[]): Movement | null {
+    let total: Movement | null = null;
+    for (const fix of fixes) {
+      if (this.gps) {
+        const movement = this.gps.addFix(fix);
+        if (movement) total = joinMovements(total, movement);
+      } else {
+        this.gps = new GpsOdometer(fix, this.onProjectedFix);
+      }
+    }
+    return total;
+  }
+
+  private takeFallback(): Movement {
+    const movement = this.fallback!;
+    movement.startMs = Math.max(movement.startMs, this.countedUntilMs);
+    movement.endMs = Math.max(movement.endMs, this.countedUntilMs);
+    movement.movingMs = Math.min(movement.movingMs, movement.endMs - movement.startMs);
+    this.wheel.excludeMovement(movement);
+    this.fallback = null;
+    this.countedUntilMs = movement.endMs;
+    return movement;
+  }
+}
+
+function joinMovements(first: Movement | null, second: Movement): Movement {
+  if (!first) return second;
+  return {
+    startMs: first.startMs,
+    endMs: second.endMs,
+    distanceM: first.distanceM + second.distanceM,
+    movingMs: first.movingMs + second.movingMs,
+  };
 }

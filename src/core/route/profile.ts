@@ -1,4 +1,4 @@
-import { Terrain } from '../engine/terrain';
+import { AscentHysteresis } from '../engine/ascent-hysteresis';
 import { countPoints, distanceBetweenM, type Lines } from '../geo/position';
 import { clamp } from '../math';
 import type { Sliced } from '../slices';
@@ -31,10 +31,10 @@ export function* surveyHills(
   for (const end of [...stretchEnds, stepCount + 1]) {
     const first = profile.altsM.length;
     const stretchM = sampledM.slice(first, end);
-    const terrain = new Terrain();
+    const hysteresis = new AscentHysteresis();
     for (let step = 0; step < stretchM.length; step++) {
       const altM = meanAround(stretchM, step, reach);
-      ascentM += Math.max(0, terrain.read(step * 1000, step * stepM, altM));
+      ascentM += Math.max(0, hysteresis.addAltitude(altM));
       profile.ascentsM.push(toTenths(ascentM));
       if (profile.altsM.push(toTenths(altM)) % STEPS_PER_SLICE === 0) yield;
     }

@@ -1,0 +1,89 @@
+import type { Sample } from '../ride/log';
+import type { CurrentValues } from '../ride/totals';
+import type { Movement } from './accumulator';
+import type { Altimeter } from './altimeter';
+import type { ProjectedFixListener } from './chord';
+import { ElevationTracker } from './elevation-tracker';
+import { Odometer } from './odometer';
+import { isValidFix, OutlierFilter } from './outlier-filter';
+
+/** What one sample contributes to the totals and the track. */
+export interface Motion {
+  movement: Movement | null;
+  speedMps: number | null;
+  isSpeedCorroborated: boolean;
+  altM: number | null;
+  /** Positive for ascent, negative for descent. */
+  altitudeChangeM: number;
+  hasValidFix: boolean;
+}
+
+type MotionValues = Pick<
+  CurrentValues,
+  'position' | 'speedMps' | 'altM' | 'gradePercent' | 'climbRateMps'
+>;
+
+/** The position and altitude pipeline between two pauses. */
+export class MotionTracker {
+  private readonly outlierFilter = new OutlierFilter();
+  private readonly elevation = new ElevationTracker();
+  private readonly odometer: Odometer;
+  private lastFixMs = -Infinity;
+  private distanceM = 0;
+
+  constructor(
+    startMs: number,
+    private readonly altimeter: Altimeter,
+    onProjectedFix: ProjectedFixListener,
+  ) {
+    this.odometer = new Odometer(startMs, onProjectedFix);
+  }
+
+  addSample(sample: Sample): Motion {
+    const { odometer, altimeter, elevation } = this;
+    const { tMs } = sample;
+    const fix = sample.fix && tMs > this.lastFixMs && isValidFix(sample.fix) ? sample.fix : null;
+    if (fix) this.lastFixMs = tMs;
+    const acceptedFixes = fix ? this.outlierFilter.addFix({ tMs, fix }) : [];
+
+    const movement = odometer.addSample(sample, acceptedFixes);
+    if (movement) this.distanceM += movement.distanceM;
+    const { isTravelling } = odometer;
+
+    altimeter.addSample(tMs, sample.pressureHpa, acceptedFixes, isTravelling);
+    const { altM, relativeAltM } = altimeter;
+    const altitudeChangeM =
+      relativeAltM === null
+        ? 0
+        : elevation.addAltitude(tMs, this.distanceM, relativeAltM, isTravelling);
+
+    return {
+      movement,
+      speedMps: odometer.getSpeedMps(tMs),
+      isSpeedCorroborated: odometer.isSpeedCorroborated(tMs),
+      altM,
+      altitudeChangeM,
+      hasValidFix: fix !== null,
+    };
+  }
+
+  closeChord(): void {
+    this.odometer.gps?.chord.close();
+  }
+
+  getGradePercent(): number | null {
+    return this.altimeter.relativeAltM === null ? null : this.elevation.getGradePercent();
+  }
+
+  getCurrentValues(nowMs: number): MotionValues {
+    const { altM, relativeAltM } = this.altimeter;
+    const position = this.odometer.gps?.getCurrentFix();
+    return {
+      position: position ? { lat: position.lat, lon: position.lon } : null,
+      speedMps: this.odometer.getSpeedMps(nowMs),
+      altM,
+      gradePercent: this.getGradePercent(),
+      climbRateMps: relativeAltM === null ? null : this.elevation.getClimbRateMps(),
+    };
+  }
+}
