@@ -48,6 +48,14 @@ export function createJournalReader() {
   };
 }
 
+/** Makes `originMs` the new time 0. Earlier samples are dropped, and earlier commands move to 0. */
+export function rebaseEntries(entries: LogEntry[], originMs: number): LogEntry[] {
+  if (originMs === 0) return entries;
+  return entries
+    .filter(({ kind, tMs }) => kind !== 'sample' || tMs >= originMs)
+    .map((entry) => ({ ...entry, tMs: Math.max(0, entry.tMs - originMs) }));
+}
+
 /** Keeps `entries` sorted by `tMs`, and merges samples that fall in the same second. */
 function insertEntry(entries: LogEntry[], entry: LogEntry): void {
   let index = entries.length;

@@ -7,6 +7,7 @@ import {
 } from '@/core/watch/protocol';
 import { createCommandRunner } from './commands';
 import type { WatchContext } from './context';
+import { findRideStartMs } from './ride-start';
 
 /** Older readings are stored as late data, at their own timestamps. */
 const MAX_LIVE_READING_AGE_MS = 4000;
@@ -26,7 +27,7 @@ export function createJournalReceiver(
   context: WatchContext,
   acknowledge: (ack: Status['ack']) => void,
 ) {
-  const { store, clock, recorder, rides, pendingReadings } = context;
+  const { store, clock, recorder, pendingReadings } = context;
   const runCommand = createCommandRunner(context);
   const journals = new Map<string, Progress>();
 
@@ -65,7 +66,7 @@ export function createJournalReceiver(
     if (isCurrent) recorder.addReading('watch', { hr: newest.bpm });
     const late = isCurrent ? heartRates.slice(0, -1) : heartRates;
     if (late.length > 0) {
-      const startMs = zeroMs ?? (await getRideStartMs(rideId));
+      const startMs = zeroMs ?? (await findRideStartMs(context, rideId));
       if (startMs === undefined) return;
       const readings = late.map(({ t, bpm }) => ({ tMs: Date.parse(t) - startMs, hr: bpm }));
       await recorder.addLateHeartRate(rideId, readings);
@@ -73,36 +74,52 @@ export function createJournalReceiver(
     if (isCurrent) await recorder.stored();
   }
 
-  async function getRideStartMs(rideId: string) {
-    const finished = await rides.get(rideId);
-    return finished ? Date.parse(finished.ride.startedAt) : undefined;
+  async function runCommands(batch: Batch, records: JournalRecord[], progress: Progress) {
+    const nowMs = alignClocks(batch, progress);
+    for (const record of records) {
+      if (record.type !== 'cmd' || record.seq <= progress.commandSeq) continue;
+      await runCommand(batch.rideId, record.action, nowMs - Date.parse(record.t));
+      progress.commandSeq = record.seq;
+    }
+  }
+
+  /** Resolves to the highest committed `seq`, or to null if the commit fails. */
+  async function commitReadings(batch: Batch, progress: Progress): Promise<number | null> {
+    const nowMs = alignClocks(batch, progress);
+    const newRecords = batch.records.filter(({ seq }) => seq > progress.readingSeq);
+    const seq = newRecords.at(-1)?.seq ?? progress.readingSeq;
+    progress.readingSeq = seq;
+    const storing = storeReadings(batch.rideId, newRecords, progress.zeroMs, nowMs);
+    // Discards the results, which would otherwise nest without bound.
+    progress.stored = Promise.all([progress.stored, storing]).then(() => undefined);
+    try {
+      await progress.stored;
+      return seq;
+    } catch {
+      // The watch resends the unacknowledged records, so they must count as new again.
+      progress.readingSeq = 0;
+      progress.stored = Promise.resolve();
+      return null;
+    }
   }
 
   return async (batch: Batch): Promise<void> => {
     const { id: journalId, rideId, records } = batch;
     const progress = getProgress(batch);
-    const nowMs = alignClocks(batch, progress);
-
-    const newRecords = records.filter(({ seq }) => seq > progress.readingSeq);
-    const seq = (progress.readingSeq = newRecords.at(-1)?.seq ?? progress.readingSeq);
-    const storing = storeReadings(rideId, newRecords, progress.zeroMs, nowMs);
-    const stored = (progress.stored = Promise.all([progress.stored, storing]).then(() => true));
-    const isStored = stored.catch(() => {
-      Object.assign(progress, { readingSeq: 0, stored: Promise.resolve() });
-      return false;
-    });
-
-    for (const record of records) {
-      if (record.type !== 'cmd' || record.seq <= progress.commandSeq) continue;
-      await runCommand(rideId, record.action, nowMs - Date.parse(record.t));
-      progress.commandSeq = record.seq;
-    }
+    // Readings need a ride, so they are applied after `start` and before `finish`.
+    await runCommands(batch, records.filter(isStartCommand), progress);
+    const committing = commitReadings(batch, progress);
+    await runCommands(batch, records, progress);
 
     // Not awaited: the recorder's next commit is seconds away and must not delay later commands.
-    void isStored.then((succeeded) => {
-      if (!succeeded) return;
+    void committing.then((seq) => {
+      if (seq === null) return;
       if (records.some(closesJournal)) pendingReadings.markComplete(rideId);
       acknowledge({ journalId, seq });
     });
   };
+}
+
+function isStartCommand(record: JournalRecord): boolean {
+  return record.type === 'cmd' && record.action === 'start';
 }

@@ -1,8 +1,9 @@
 import { messageOf } from '@/core/errors';
 import { createSerialQueue } from '@/core/serial-queue';
-import { createJournalReader } from '@/core/watch/journal-file';
-import type { ReceivedLog } from './platform';
+import { createJournalReader, rebaseEntries } from '@/core/watch/journal-file';
 import type { WatchContext } from './context';
+import type { ReceivedLog } from './platform';
+import { findRideStartMs } from './ride-start';
 
 const MAX_STORED_RIDE_IDS = 50;
 
@@ -23,7 +24,11 @@ export function createLogImporter(context: WatchContext): () => void {
     // The rider may have deleted the ride since its first copy arrived.
     if (storedRideIds.includes(id)) return;
 
-    await recorder.importLog({ id, startedAt, utcOffsetMin }, entries);
+    // If both devices recorded the ride, it began on the phone when `start` arrived there.
+    const watchStartMs = Date.parse(startedAt);
+    const rideStartMs = (await findRideStartMs(context, id)) ?? watchStartMs;
+    const rebasedEntries = rebaseEntries(entries, rideStartMs - watchStartMs);
+    await recorder.importLog({ id, startedAt, utcOffsetMin }, rebasedEntries);
     await acknowledgements.save(
       'storedRideIds',
       [...storedRideIds, id].slice(-MAX_STORED_RIDE_IDS),
