@@ -5,6 +5,8 @@ import { runScript } from '../run-script';
 
 const PICTURES = [
   { name: 'icon', sizePx: 1024, markPercent: 74, ground: 'black' },
+  // watchOS masks the icon to a circle on black, so its background must not be black.
+  { name: 'watch-icon', sizePx: 1024, markPercent: 72, ground: '#0A2E33' },
   // Android crops an adaptive icon to its middle 61%.
   { name: 'mark', sizePx: 1024, markPercent: 54, ground: 'transparent' },
   { name: 'notification', sizePx: 96, markPercent: 92, ground: 'transparent' },

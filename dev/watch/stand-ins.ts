@@ -24,9 +24,9 @@ export function createWatchStandIns(world: World, rider: Rider) {
   const defer = (run: () => void) => void clock.after(0, run);
 
   const transport: Transport = {
-    send: (json) => defer(() => session.deliverMessage(json)),
-    transfer(name, read) {
-      if (isLinked()) session.deliverFile(name, read());
+    sendMessage: (json) => defer(() => session.deliverMessage(json)),
+    transferFile(name, readText) {
+      if (isLinked()) session.deliverFile(name, readText());
     },
   };
   /** The running watch app. The phone app's own restarts leave it as it was. */
@@ -34,39 +34,39 @@ export function createWatchStandIns(world: World, rider: Rider) {
   let cancelTick: Cancel | undefined;
   let tickCount = 0;
 
-  function launch(wasKilled: boolean) {
+  function launchApp(wasKilled: boolean) {
     const model = new WatchModel(world, transport);
     if (wasKilled) model.recoverFromKill();
     model.revision.subscribe(() => {
       const hasWork = model.sensorMode !== 'off' || (model.hasPendingData && isLinked());
-      if (hasWork) cancelTick ??= clock.after(1000, () => tick(model));
+      if (hasWork) cancelTick ??= clock.after(1000, () => runTick(model));
     });
     app.set(model);
     updateReachability();
   }
 
-  function kill() {
+  function killApp() {
     cancelTick?.();
     cancelTick = undefined;
     app.set(null);
     updateReachability();
   }
 
-  function tick(model: WatchModel) {
+  function runTick(model: WatchModel) {
     cancelTick = undefined;
     const ride = describeRide(model);
     if (ride?.owner === 'watch' && !ride.isPaused) rider.rideOneSecond();
     const { speedMps } = rider.progress.get();
     if (model.sensorMode === 'heartRateAndGps') {
-      model.record({ type: 'fix', fix: { ...rider.place(), speedMps, hAccM: 5, vAccM: 4 } });
+      model.addRecord({ type: 'fix', fix: { ...rider.place(), speedMps, hAccM: 5, vAccM: 4 } });
     }
     if (ride && tickCount++ % HEART_RATE_INTERVAL_S === 0) {
       const isResting = ride.isPaused || speedMps === 0;
       const naturalBpm = isResting ? 104 : clamp(136 + 5 * rider.gradePercent(), 112, 182);
       const bpm = heartRate.get();
-      model.record({ type: 'hr', bpm: bpm === 'natural' ? Math.round(naturalBpm) : bpm });
+      model.addRecord({ type: 'hr', bpm: bpm === 'natural' ? Math.round(naturalBpm) : bpm });
     }
-    model.tick();
+    model.handleTick();
   }
 
   function updateReachability() {
@@ -79,14 +79,17 @@ export function createWatchStandIns(world: World, rider: Rider) {
     const json = session.context.get();
     if (json === null || !isLinked() || !running.get()) return;
     session.context.set(null);
-    app.get()?.receive(json);
+    app.get()?.receiveMessage(json);
   }
 
   session.paired.subscribe(updateReachability);
   inRange.subscribe(updateReachability);
-  running.subscribe((isRunning) => (isRunning ? launch(true) : kill()));
+  running.subscribe((isRunning) => (isRunning ? launchApp(true) : killApp()));
   session.context.subscribe((json) => json && defer(deliverContext));
-  session.toWatch.on('message', (json) => isLinked() && defer(() => app.get()?.receive(json)));
+  session.toWatch.on(
+    'message',
+    (json) => isLinked() && defer(() => app.get()?.receiveMessage(json)),
+  );
   session.toWatch.on('open', () => {
     if (!isLinked()) return;
     defer(() => {
@@ -94,7 +97,7 @@ export function createWatchStandIns(world: World, rider: Rider) {
       app.get()?.expectRide();
     });
   });
-  if (running.get()) launch(false);
+  if (running.get()) launchApp(false);
 
   const isIphone = world.remember('gps.os', 'ios').get() === 'ios';
   const platform: WatchPlatform = {

@@ -15,8 +15,8 @@ import { createPreferences, type NewEdit } from './preferences';
 import { isActionAllowed, describeRide } from './watch-display';
 
 export interface Transport {
-  send(json: string): void;
-  transfer(name: string, read: () => string): void;
+  sendMessage(json: string): void;
+  transferFile(name: string, readText: () => string): void;
 }
 
 export type SensorMode = 'off' | 'heartRate' | 'heartRateAndGps';
@@ -64,17 +64,17 @@ export class WatchModel {
     this.journals.setOwner('watch');
     this.wasInterrupted = !this.liveRides.get(journal).isPaused;
     const lastTime = this.journals.listUnacked(journal).at(-1)?.t;
-    if (this.wasInterrupted) this.append({ type: 'cmd', action: 'pause' }, lastTime);
+    if (this.wasInterrupted) this.appendRecord({ type: 'cmd', action: 'pause' }, lastTime);
   }
 
-  start(withPhone: boolean): void {
+  startRide(withPhone: boolean): void {
     if (this.journals.getCurrent()) return;
     const owner = withPhone && this.connection.isReachable ? 'pending' : 'watch';
     this.openJournal(crypto.randomUUID(), owner);
-    this.record({ type: 'cmd', action: 'start' });
+    this.addRecord({ type: 'cmd', action: 'start' });
   }
 
-  press(action: Action): void {
+  performAction(action: Action): void {
     const ride = describeRide(this);
     if (!ride || !isActionAllowed(ride, action)) return;
     if (ride.owner !== 'phone' && action === 'finish') {
@@ -86,30 +86,30 @@ export class WatchModel {
       this.journals.setOwner('phone');
     }
     this.wasInterrupted = false;
-    this.record({ type: 'cmd', action });
+    this.addRecord({ type: 'cmd', action });
   }
 
-  edit(edit: NewEdit): void {
+  addEdit(edit: NewEdit): void {
     this.preferences.addEdit(edit);
     this.connection.isSyncRequested = true;
     this.applyEffects();
   }
 
   /** Removes the slot at `index` if `replacement` is empty; appends if `index` is the slot count. */
-  replaceField(pageId: string, index: number, ...replacement: DataSlot[]): void {
+  replaceSlot(pageId: string, index: number, replacement: DataSlot[]): void {
     const old = this.preferences.getSetup().pages.find(({ id }) => id === pageId)?.slots;
     if (!old) return;
     const slots = [...old.slice(0, index), ...replacement, ...old.slice(index + 1)];
     if (slots.length < 1 || slots.length > MAX_SLOTS.watch) return;
-    this.edit({ type: 'page', pageId, slots });
+    this.addEdit({ type: 'page', pageId, slots });
   }
 
-  record(record: NewRecord): void {
-    if (record.type !== 'fix' || !describeRide(this)?.isPaused) this.append(record);
+  addRecord(record: NewRecord): void {
+    if (record.type !== 'fix' || !describeRide(this)?.isPaused) this.appendRecord(record);
     this.applyEffects();
   }
 
-  tick(): void {
+  handleTick(): void {
     const journal = this.journals.getCurrent();
     if (journal?.owner === 'pending') {
       const elapsedMs = Date.parse(this.journals.getTime(journal)) - Date.parse(journal.startedAt);
@@ -132,7 +132,7 @@ export class WatchModel {
     this.applyEffects();
   }
 
-  receive(json: string): void {
+  receiveMessage(json: string): void {
     const message: PhoneMessage = JSON.parse(json);
     if (!this.connection.acceptMessage(message)) return;
     if (message.type === 'status') this.applyStatus(message);
@@ -165,11 +165,11 @@ export class WatchModel {
     const isOnPhone = ride?.id === rideId;
     if (owner === 'pending' && (isOnPhone || newRide)) {
       journals.setOwner('phone');
-      if (!isOnPhone) this.append({ type: 'cmd', action: 'discard' });
+      if (!isOnPhone) this.appendRecord({ type: 'cmd', action: 'discard' });
     } else if (isAcked && sent.owner === 'pending') {
       journals.setOwner('watch');
     } else if (owner === 'phone' && !isOnPhone) {
-      this.append({ type: 'cmd', action: 'leave' });
+      this.appendRecord({ type: 'cmd', action: 'leave' });
     }
     if (newRide && !journals.getCurrent()) this.openJournal(newRide.id, 'phone');
   }
@@ -197,7 +197,7 @@ export class WatchModel {
     this.connection.isSyncRequested = true;
   }
 
-  private append(record: NewRecord, t?: string): void {
+  private appendRecord(record: NewRecord, t?: string): void {
     const journal = this.journals.getCurrent();
     if (!journal) return;
     const liveRide = this.liveRides.get(journal);
@@ -211,7 +211,7 @@ export class WatchModel {
     if (nowMs >= this.nextTransferMs) {
       this.nextTransferMs = nowMs + TRANSFER_RETRY_INTERVAL_MS;
       for (const journal of journals.listOutbox()) {
-        transport.transfer(`${journal.rideId}.jsonl`, () =>
+        transport.transferFile(`${journal.rideId}.jsonl`, () =>
           [journal, ...journals.listUnacked(journal)]
             .map((line) => `${JSON.stringify(line)}\n`)
             .join(''),
@@ -229,7 +229,9 @@ export class WatchModel {
         records: journals.listUnacked(next).slice(0, BATCH_SIZE),
       };
       const received = { setup: connection.seqs.setup, values: connection.seqs.values };
-      transport.send(JSON.stringify({ type: 'sync', received, edits, journal } satisfies Sync));
+      transport.sendMessage(
+        JSON.stringify({ type: 'sync', received, edits, journal } satisfies Sync),
+      );
     }
     this.revision.set(this.revision.get() + 1);
   }
