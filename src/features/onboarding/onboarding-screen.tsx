@@ -45,7 +45,7 @@ function useCards(): Card[] {
     line: LINES.hills,
     title: 'Motion and notifications',
     reason: 'The barometer measures your climbing far better than GPS can.',
-    note: 'A notification tells you if recording ever stops.',
+    note: 'A notification tells you if recording stops or you leave your route.',
     asksFor: [permissions.motion, permissions.notifications],
   };
   return health.available ? [location, appleHealth, motion] : [location, motion];
