@@ -1,14 +1,18 @@
-import { readFileSync, statSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { runExpo } from './expo-cli';
 
-/** Exports the production entry as Hermes bytecode, and lists the files that went into it. */
-export async function exportNativeBundle(platform: 'ios' | 'android') {
-  const folder = `dist/${platform}`;
-  await runExpo('.', ['export', '--platform', platform, '--source-maps', '--output-dir', folder]);
-  const { fileMetadata } = JSON.parse(readFileSync(`${folder}/metadata.json`, 'utf8'));
-  const bundle = `${folder}/${fileMetadata[platform].bundle}`;
+/** Exports the production entry, and returns the bundle's path with its source map. */
+export async function exportNativeBundle(
+  platform: 'ios' | 'android',
+  format: 'bytecode' | 'javascript' = 'bytecode',
+) {
+  const outputDirectory = `dist/${platform}-${format}`;
+  const args = ['export', '--platform', platform, '--source-maps', '--output-dir', outputDirectory];
+  await runExpo('.', format === 'bytecode' ? args : [...args, '--no-bytecode']);
+  const { fileMetadata } = JSON.parse(readFileSync(`${outputDirectory}/metadata.json`, 'utf8'));
+  const bundlePath = `${outputDirectory}/${fileMetadata[platform].bundle}`;
   const sourceMap: { sources: string[]; mappings: string } = JSON.parse(
-    readFileSync(`${bundle}.map`, 'utf8'),
+    readFileSync(`${bundlePath}.map`, 'utf8'),
   );
-  return { sizeBytes: statSync(bundle).size, ...sourceMap };
+  return { bundlePath, ...sourceMap };
 }
