@@ -6,6 +6,7 @@
     <title>Bike Computer</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="/workbench.css" />
+    <link rel="stylesheet" href="/watch.css" />
   </head>
   <body>
     <div id="root"></div>

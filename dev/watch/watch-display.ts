@@ -1,3 +1,4 @@
+import type { ActivityRings } from '@/core/activity-rings';
 import type { DataSlot } from '@/core/fields/data-page';
 import { readSlot } from '@/core/fields/reading';
 import { isShortRide } from '@/core/ride/totals';
@@ -61,7 +62,11 @@ export function getStartHint({ journals, connection }: WatchModel): string {
   return length === 1 ? '1 ride waits for iPhone' : `${length} rides wait for iPhone`;
 }
 
-export function getReading(model: WatchModel, slot: DataSlot): WatchValue {
+export function getReading(
+  model: WatchModel,
+  slot: DataSlot,
+  rings: ActivityRings | null = null,
+): WatchValue {
   const { phoneValues } = model;
   const journal = model.journals.getCurrent();
   const isPhoneOwned = journal?.owner === 'phone';
@@ -79,7 +84,7 @@ export function getReading(model: WatchModel, slot: DataSlot): WatchValue {
     live: isComputedLocally ? model.liveRides.get(journal).getSnapshot() : null,
     settings: { ...defaultSettings(units), hrMax },
     guidance: null,
-    rings: null,
+    rings,
     uses24HourClock: true,
     nowMs: 0,
     sunsetMs: null,
