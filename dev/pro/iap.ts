@@ -85,7 +85,10 @@ export function createStandInIap(world: World, account: StoreAccount) {
       return [];
     },
     async restorePurchases() {
-      requireNetwork();
+      // The native module does not map the errors of this call to an ErrorCode.
+      if (!world.online.get()) {
+        throw Object.assign(new Error('UnexpectedException'), { code: 'ERR_UNEXPECTED' });
+      }
       knownToPhone.set(true);
     },
     async getAvailablePurchases() {

@@ -19,7 +19,7 @@ export interface Billing {
   offer(): Promise<Offer>;
   buy(): Promise<PaymentResult>;
   /** Asks the store for the account's purchases, which may need the rider to sign in. */
-  restore(): Promise<'done' | 'cancelled'>;
+  restore(): Promise<void>;
   /** The paid purchases that this phone knows of. It does not throw. */
   purchases(): Promise<StorePurchase[]>;
   /** A payment arrived outside `buy`: approved later, renewed, or left unfinished by a kill. */

@@ -6,7 +6,7 @@ import type { Offer, PaymentResult } from './platform';
 import { PRO_FEATURES, type ProFeature } from './pro-features';
 
 export type PurchaseOutcome = 'pro' | Exclude<PaymentResult, 'paid'> | 'rejected' | 'unconfirmed';
-export type RestoreOutcome = 'pro' | 'restoreCancelled' | 'nothingToRestore' | 'unconfirmed';
+export type RestoreOutcome = 'pro' | 'nothingToRestore' | 'unconfirmed';
 
 interface PaywallService {
   /** Shows the paywall, and tells whether the rider has Pro when it has closed. */
@@ -61,7 +61,7 @@ export async function createProService(needs: EntitlementNeeds): Promise<ProServ
     },
     async restore() {
       requireServer();
-      if ((await billing.restore()) === 'cancelled') return 'restoreCancelled';
+      await billing.restore();
       return AFTER_RESTORE[await check()];
     },
   };

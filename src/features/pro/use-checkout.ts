@@ -28,11 +28,6 @@ const OUTCOMES: Record<PurchaseOutcome | RestoreOutcome, Notice> = {
     title: 'Our server cannot be reached',
     detail: 'Your purchase is safe. Pro starts by itself once we can confirm it.',
   },
-  restoreCancelled: {
-    tone: 'info',
-    title: 'Restore cancelled',
-    detail: 'Sign in to the store to restore a subscription.',
-  },
   nothingToRestore: {
     tone: 'info',
     title: 'Nothing to restore',

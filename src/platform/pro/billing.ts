@@ -111,10 +111,9 @@ export function createBilling(iap: IapLibrary, androidPackage: string | undefine
     async restore() {
       try {
         await withStore(iap.restorePurchases);
-        return 'done';
-      } catch (error) {
-        if (meaningOf(error as StoreError) === 'cancelled') return 'cancelled';
-        throw error;
+      } catch (cause) {
+        // On iOS a network failure and a cancelled sign-in both reject with ERR_UNEXPECTED.
+        throw new Error('Check your connection, sign in to the store and try again.', { cause });
       }
     },
 
