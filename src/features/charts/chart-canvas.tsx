@@ -67,7 +67,7 @@ function toOption(
       data: points,
       silent: true,
       showSymbol: false,
-      lineStyle: { color, width: 1.75, join: 'round' },
+      lineStyle: { color, width: 1.25, join: 'round' },
       areaStyle: {
         origin: 'start',
         opacity: 1,

@@ -52,6 +52,6 @@ export function RideCharts({ result }: { result: RideResult }) {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
-  figure: { minWidth: '33.3%' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm, columnGap: space.md },
+  figure: { minWidth: '27%' },
 });

@@ -95,8 +95,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
   },
   ruled: { borderTopWidth: StyleSheet.hairlineWidth },
-  number: { width: 32 },
+  number: { minWidth: 20 },
   cell: { flex: 1, textAlign: 'right' },
   wideCell: { flex: 1.7, textAlign: 'right' },
-  figure: { fontSize: 16 },
+  figure: { fontSize: 15 },
 });

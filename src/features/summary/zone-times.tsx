@@ -6,18 +6,30 @@ import { Block } from '@/ui/list';
 import { Text } from '@/ui/text';
 import { font, radius, space, useTheme } from '@/ui/theme';
 
-export function HeartRateZones({ result }: { result: RideResult }) {
-  const ranges = zoneRanges(HR_ZONE_STARTS_PERCENT, result.settings.hrMax);
-  return <ZoneTimes timesS={result.hrZoneTimesS} ranges={ranges} unit="bpm" />;
+export function HeartRateZones({ result: { hrZoneTimesS, settings } }: { result: RideResult }) {
+  return (
+    <ZoneTimes
+      timesS={hrZoneTimesS}
+      ranges={formatZoneRanges(HR_ZONE_STARTS_PERCENT, settings.hrMax)}
+      unit="bpm"
+      footnote={`Based on a maximum heart rate of ${settings.hrMax} bpm, from Settings.`}
+    />
+  );
 }
 
-export function PowerZones({ result }: { result: RideResult }) {
-  const ranges = zoneRanges(POWER_ZONE_STARTS_PERCENT, result.settings.thresholdPowerW);
-  return <ZoneTimes timesS={result.powerZoneTimesS} ranges={ranges} unit="W" />;
+export function PowerZones({ result: { powerZoneTimesS, settings } }: { result: RideResult }) {
+  return (
+    <ZoneTimes
+      timesS={powerZoneTimesS}
+      ranges={formatZoneRanges(POWER_ZONE_STARTS_PERCENT, settings.thresholdPowerW)}
+      unit="W"
+      footnote={`Based on a threshold power of ${settings.thresholdPowerW} W, from Settings.`}
+    />
+  );
 }
 
-function zoneRanges(startsPercent: number[], full: number): string[] {
-  const starts = startsPercent.map((percent) => Math.ceil((percent * full) / 100));
+function formatZoneRanges(startsPercent: number[], referenceValue: number): string[] {
+  const starts = startsPercent.map((percent) => Math.ceil((percent * referenceValue) / 100));
   return [
     `< ${starts[0]}`,
     ...starts.map((start, index) => {
@@ -27,7 +39,14 @@ function zoneRanges(startsPercent: number[], full: number): string[] {
   ];
 }
 
-function ZoneTimes({ timesS, ranges, unit }: { timesS: number[]; ranges: string[]; unit: string }) {
+interface ZoneTimesProps {
+  timesS: number[];
+  ranges: string[];
+  unit: string;
+  footnote: string;
+}
+
+function ZoneTimes({ timesS, ranges, unit, footnote }: ZoneTimesProps) {
   const { effort, colors } = useTheme();
   const totalS = timesS.reduce((sum, timeS) => sum + timeS, 0);
   if (totalS === 0) return null;
@@ -67,6 +86,9 @@ function ZoneTimes({ timesS, ranges, unit }: { timesS: number[]; ranges: string[
           </View>
         );
       })}
+      <Text variant="caption" color="muted">
+        {footnote}
+      </Text>
     </Block>
   );
 }
