@@ -20,5 +20,5 @@ export const WHEEL_SIZES = [
   { name: '27.5 × 2.25', circumferenceMm: 2182 },
   { name: '26 × 2.1', circumferenceMm: 2068 },
   { name: '20 × 1.75', circumferenceMm: 1515 },
-  { name: '16 × 1 3/8', circumferenceMm: 1282 },
+  { name: '16 × 1-3/8', circumferenceMm: 1282 },
 ];

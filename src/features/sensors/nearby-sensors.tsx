@@ -14,6 +14,7 @@ import type { DiscoveredSensor } from './platform';
 
 const WAKE_HINT =
   'To wake a sensor, put on the strap, spin the wheel or turn the cranks. Disconnect it from other bike computers.';
+const FAILURE_HINT = 'Turn Bluetooth off and on, then search again.';
 
 export function NearbySensors() {
   const { sensors } = useServices();
@@ -30,7 +31,7 @@ export function NearbySensors() {
     );
   }
   return (
-    <Section title="Nearby" note={WAKE_HINT}>
+    <Section title="Nearby" note={status === 'failed' ? FAILURE_HINT : WAKE_HINT}>
       {unpaired.map((sensor) => (
         <NearbySensorRow key={sensor.id} sensor={sensor} />
       ))}

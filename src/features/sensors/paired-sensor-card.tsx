@@ -23,7 +23,7 @@ const STATUS_LABELS: Record<ConnectionStatus | 'disconnected', { text: string; c
     connected: { text: 'Connected', color: 'success' },
     connecting: { text: 'Connecting… Wake it if it is asleep.', color: 'muted' },
     failed: {
-      text: 'Could not connect. Disconnect it from other devices. Still trying…',
+      text: 'Cannot connect. Disconnect it from other devices.',
       color: 'danger',
     },
     disconnected: { text: 'Not connected', color: 'muted' },

@@ -1,6 +1,7 @@
+import { useFocusEffect } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 import { Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { useAtomInView } from '../use-atom-in-view';
@@ -18,7 +19,8 @@ export function SensorsScreen() {
   const scan = useAtomValue(sensors.scanAtom);
   const connections = useAtomInView(sensors.connectionsAtom, useInView());
   useSensorConnections();
-  useEffect(() => sensors.stopScan, [sensors]);
+  const stopScanOnBlur = useCallback(() => sensors.stopScan, [sensors]);
+  useFocusEffect(stopScanOnBlur);
 
   const canSearch = bluetoothState === 'on' || bluetoothState === 'unknown';
   const isEmpty = paired.length === 0 && scan.status === 'idle';
@@ -29,7 +31,7 @@ export function SensorsScreen() {
         <Empty
           icon={Bluetooth}
           title="No sensors yet"
-          detail="Pair a heart-rate strap, a speed or cadence sensor or a power meter. After that it connects by itself."
+          detail="Pair a heart-rate strap, a speed or cadence sensor or a power meter. It then connects by itself on every ride."
           action={{ label: 'Search for sensors', onPress: sensors.startScan }}
         />
       )}
