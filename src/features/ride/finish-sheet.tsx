@@ -16,7 +16,7 @@ import { useServices } from '../use-services';
 type Answer = 'finish' | 'discard' | 'cancelFinish';
 
 export function FinishSheet({ inView }: { inView: boolean }) {
-  const { recorder, store } = useServices();
+  const { recorder, store, notices } = useServices();
   const shortAtom = useMemo(
     () =>
       atom((get) => {
@@ -32,6 +32,11 @@ export function FinishSheet({ inView }: { inView: boolean }) {
       const ride = store.get(recorder.rideAtom);
       await recorder[command]();
       if (command === 'finish' && ride) router.push(`/ride/${ride.id}`);
+    },
+    onError(error) {
+      // Summarizing can fail after the ride has ended, when this sheet is already unmounted.
+      if (store.get(recorder.stateAtom) === 'idle')
+        notices.failure('The ride is waiting to be saved')(error);
     },
   });
   const answerWith = (command: Answer) => ({
