@@ -9,7 +9,7 @@ import { useServices } from '../use-services';
 import type { RideFormat } from './service';
 
 const ROWS = {
-  gpx: { icon: FileCode, title: 'Export GPX', detail: 'For maps and planners.' },
+  gpx: { icon: FileCode, title: 'Export GPX', detail: 'For map apps.' },
   fit: { icon: FileChartLine, title: 'Export FIT', detail: 'For training apps.' },
 };
 

@@ -35,7 +35,7 @@ function LiveClimb({ width, height }: Size) {
   const { units } = useSettings();
   if (!progress?.route.profile) return null;
 
-  const { route, alongM, status } = progress;
+  const { route, alongM } = progress;
   const { profile } = progress.route;
   const climb = climbAhead(route.climbs, alongM);
   if (!climb) {
@@ -54,11 +54,7 @@ function LiveClimb({ width, height }: Size) {
           <Text variant="heading">{rest ? `Climb ${number}` : `Next climb, ${number}`}</Text>
           <Text color="muted">{describeClimb(climb, units)}</Text>
         </View>
-        {status === 'off' ? (
-          <Badge tone="warning" label="Off route" />
-        ) : (
-          category && <Badge label={category} />
-        )}
+        {category && <Badge label={category} />}
       </View>
       <Figures
         size={figurePt}
