@@ -1,5 +1,5 @@
 import type { Cancel } from '@/core/clock';
-import type { AlarmLibrary } from '@/platform/recording/stop-alarm';
+import type { NotificationsLibrary } from '@/platform/recording/notifications';
 import type { World } from '../world';
 
 interface Notification {
@@ -31,7 +31,7 @@ export function createNotificationsStandIn({ clock, remember }: World) {
   const allBut = (identifier: string) =>
     scheduled.get().filter((other) => other.identifier !== identifier);
 
-  const library: AlarmLibrary = {
+  const library: NotificationsLibrary = {
     async scheduleNotificationAsync({ identifier = crypto.randomUUID(), content, trigger }) {
       const dueMs = clock.nowMs() + (trigger && 'seconds' in trigger ? trigger.seconds! * 1000 : 0);
       const notification = {

@@ -160,9 +160,16 @@ test('a location task that delivers nothing after a kill is restarted after 30 s
 
 test('a warning shows after 60 s without fixes, until the next fix', async () => {
   const { app, play } = await startScriptedRide();
+  await play(10, createGpsSample);
   await play(62);
   expect(getWarningTitle(app)).toBe('No GPS signal');
   await play(1, createGpsSample);
+  expect(getWarningTitle(app)).toBeUndefined();
+});
+
+test('a ride with a wheel sensor shows no GPS warning', async () => {
+  const { app, play } = await startScriptedRide();
+  await play(62, () => ({ wheelM: 8, wheelSpeedMps: 8 }));
   expect(getWarningTitle(app)).toBeUndefined();
 });
 

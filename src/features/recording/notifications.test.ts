@@ -46,3 +46,14 @@ test('3.5 minutes without fixes show no notification', async () => {
   await play(210);
   expect(getNotificationTitles(app)).toEqual([]);
 });
+
+test.each([
+  { appActive: false, expected: ['The ride is not being saved'] },
+  { appActive: true, expected: [] },
+])('a full disk notifies $expected (on screen: $appActive)', async ({ appActive, expected }) => {
+  const { app, play } = await startScriptedRide();
+  app.phone.world.appActive.set(appActive);
+  app.phone.basics.diskFull.set(true);
+  await play(60, createFullSample);
+  expect(getNotificationTitles(app)).toEqual(expected);
+});

@@ -18,18 +18,22 @@ export interface Gps {
   onFixes(listener: (batch: StampedFix[]) => void): void;
 }
 
-/** The notification that recording has stopped. A dead app cannot send it, so it is set ahead. */
-export interface StopAlarm {
-  /** Sets it well over a minute ahead, in place of any earlier one. */
-  putOff(): Promise<void>;
-  ringNow(): Promise<void>;
-  cancel(): Promise<void>;
+export interface RideNotifier {
+  /**
+   * Schedules "Recording stopped" more than a minute ahead, replacing the previous request.
+   * A killed process cannot send it, so it is always pending while recording.
+   */
+  scheduleStopped(): Promise<void>;
+  showStopped(): Promise<void>;
+  cancelStopped(): Promise<void>;
+  showStorageFailure(): Promise<void>;
+  cancelStorageFailure(): Promise<void>;
 }
 
 export interface RecordingPlatform {
   permissionSources: Record<'location' | 'motion' | 'notifications', PermissionSource>;
   gps: Gps;
-  stopAlarm: StopAlarm;
+  rideNotifier: RideNotifier;
   /** Stays silent on a phone with no barometer. */
   watchPressure(listener: (pressureHpa: number) => void): Cancel;
   keepScreenAwake(): Cancel;

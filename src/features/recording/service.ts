@@ -5,12 +5,16 @@ import type { Basics } from '../basics';
 import { createCurrentRide, type CurrentRideDeps } from './current-ride';
 import { controlGps, isAllowed, type GpsDeps } from './gps-control';
 import { storeImportedLog, storeLateHeartRate } from './late-data';
+import {
+  notifyOfStorageFailures,
+  startRecordingWatchdog,
+  type NotificationDeps,
+} from './notifications';
 import type { Recorder, RecorderState } from './recorder';
 import { createRecorderAtoms } from './recorder-atoms';
 import { controlRideHardware, type HardwareDeps } from './ride-hardware';
 import { currentRideSettings } from './ride-settings';
 import type { RunningRide } from './running-ride';
-import { controlStopAlarm, type StopAlarmDeps } from './stop-alarm-control';
 import { createSummaries, type SummariesDeps } from './summaries';
 import { createWarningAtom } from './warnings';
 
@@ -18,7 +22,7 @@ type Deps = Pick<Basics, 'newId' | 'notices'> &
   CurrentRideDeps &
   GpsDeps &
   HardwareDeps &
-  StopAlarmDeps &
+  NotificationDeps &
   SummariesDeps;
 
 export async function createRecorder(deps: Deps): Promise<Recorder> {
@@ -30,8 +34,9 @@ export async function createRecorder(deps: Deps): Promise<Recorder> {
   /** Opening and closing a ride take turns. Other commands act the moment they are given. */
   const enqueue = createSerialQueue();
 
-  const wasCutOff = await current.recover();
-  controlStopAlarm(deps, atoms, wasCutOff);
+  const wasKilledWhileRecording = await current.recover();
+  startRecordingWatchdog(deps, atoms, wasKilledWhileRecording);
+  notifyOfStorageFailures(deps, atoms);
   const gps = controlGps(deps, atoms, (fixes) => current.get()?.addFixes(fixes));
   controlRideHardware(deps, atoms, (pressureHpa) => current.get()?.addReading({ pressureHpa }));
 

@@ -19,10 +19,12 @@ const NO_FIXES: Warning = {
 
 /** The gravest thing that is wrong with the running ride. */
 export function createWarningAtom(
-  { statusAtom, storageFailureAtom }: RecorderAtoms,
+  { statusAtom, storageFailureAtom, viewAtom }: RecorderAtoms,
   troubleAtom: Atom<GpsTrouble>,
   permissionAtom: Atom<PermissionStatus>,
 ): Atom<Warning | null> {
+  // Without fixes, only a wheel sensor provides a speed. An indoor ride needs no GPS warning.
+  const hasSpeedAtom = atom((get) => typeof get(viewAtom)?.live.now.speedMps === 'number');
   return atom((get) => {
     const status = get(statusAtom);
     if (!status) return null;
@@ -38,6 +40,6 @@ export function createWarningAtom(
     if (get(permissionAtom) === 'denied') return NO_PERMISSION;
     const trouble = get(troubleAtom);
     if (trouble?.kind === 'refused') return { title: 'GPS could not start', detail: trouble.cause };
-    return trouble && NO_FIXES;
+    return trouble && !get(hasSpeedAtom) ? NO_FIXES : null;
   });
 }

@@ -5,7 +5,11 @@ import type { Barometer } from 'expo-sensors';
 import type { PermissionSource, PermissionStatus } from '@/features/permissions/permission';
 import type { RecordingPlatform } from '@/features/recording/platform';
 import { createGps, type GpsLibraries } from './gps';
-import { createAlarmChannel, createStopAlarm, type AlarmLibrary } from './stop-alarm';
+import {
+  createNotificationChannel,
+  createRideNotifier,
+  type NotificationsLibrary,
+} from './notifications';
 
 interface PermissionCalls {
   getPermissionsAsync(): Promise<PermissionResponse>;
@@ -17,7 +21,7 @@ export interface RecordingLibraries extends GpsLibraries {
     Pick<typeof Location, 'getForegroundPermissionsAsync' | 'requestForegroundPermissionsAsync'>;
   barometer: Pick<typeof Barometer, 'addListener' | 'setUpdateInterval'> & PermissionCalls;
   pedometer: PermissionCalls;
-  notifications: AlarmLibrary & PermissionCalls;
+  notifications: NotificationsLibrary & PermissionCalls;
   keepAwake: Pick<typeof KeepAwake, 'activateKeepAwakeAsync' | 'deactivateKeepAwake'>;
 }
 
@@ -29,7 +33,7 @@ export function createRecordingPlatform(libraries: RecordingLibraries): Recordin
   const notificationPermission = permissionSource(notifications);
   return {
     gps: createGps(libraries),
-    stopAlarm: createStopAlarm(notifications, os),
+    rideNotifier: createRideNotifier(notifications, os),
 
     watchPressure(listener) {
       barometer.setUpdateInterval(PRESSURE_INTERVAL_MS);
@@ -54,7 +58,8 @@ export function createRecordingPlatform(libraries: RecordingLibraries): Recordin
       motion: permissionSource(os === 'ios' ? pedometer : barometer),
       notifications: {
         check: notificationPermission.check,
-        request: () => createAlarmChannel(notifications, os).then(notificationPermission.request),
+        request: () =>
+          createNotificationChannel(notifications, os).then(notificationPermission.request),
       },
     },
   };
