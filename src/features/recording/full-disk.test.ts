@@ -44,3 +44,19 @@ test('a ride is recovered on a full disk', async () => {
   const app = await device.launch(({ basics }) => basics.diskFull.set(true));
   expect((await liveRide(app)).ride.timerTimeS).toBe(30);
 });
+
+test('a summary that cannot be stored is retried until the ride is in the library', async () => {
+  let isDiskFull = true;
+  const { app, id, play } = await startScriptedRide({
+    onSql(sql) {
+      if (isDiskFull && sql.startsWith('insert into "ride_results"'))
+        throw new Error('disk is full');
+    },
+  });
+  await play(30, createFullSample);
+  await expect(app.recorder.finish()).rejects.toThrow('The ride is kept');
+  await play(20);
+  isDiskFull = false;
+  await play(60);
+  expect(await app.rides.list({ limit: 9 })).toMatchObject([{ id }]);
+});

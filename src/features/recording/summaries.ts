@@ -1,3 +1,4 @@
+import type { Cancel } from '@/core/clock';
 import { createRideSummarizer } from '@/core/engine/summarizer';
 import { messageOf } from '@/core/errors';
 import { simplify } from '@/core/geo/simplify';
@@ -19,6 +20,8 @@ const POINTS_PER_CHUNK = 200;
 // A longer transaction would keep a running ride's commits waiting.
 const CHUNKS_PER_WRITE = 30;
 const OUTLINE_POINTS = 48;
+const MIN_RETRY_DELAY_MS = 5000;
+const MAX_RETRY_DELAY_MS = 600_000;
 
 type FinishWork = (db: Queries, rideId: string) => Promise<void>;
 export type SummariesDeps = Pick<Basics, 'database' | 'clock'> & { rides: RideLibrary };
@@ -29,6 +32,8 @@ export function createSummaries(deps: SummariesDeps) {
   const { database, clock, rides } = deps;
   const finishWork: FinishWork[] = [];
   const underWay = new Map<string, Promise<void>>();
+  let retryDelayMs = MIN_RETRY_DELAY_MS;
+  let cancelRetry: Cancel | undefined;
 
   /** Writes nothing, and gives false, if the ride has gone or gained data meanwhile. */
   const writeIfCurrent = ({ rideId, revision }: Recording, work: (db: Queries) => Promise<void>) =>
@@ -81,8 +86,9 @@ export function createSummaries(deps: SummariesDeps) {
       for (let next = await read(); next?.stage === 'ended'; next = await read())
         await summarize(next);
     } catch (error) {
+      scheduleRetry();
       throw new Error(
-        `The ride is kept, and goes into History when you next open the app with storage free. Cause: ${messageOf(error)}`,
+        `The ride is kept, and goes into History once there is free storage. Cause: ${messageOf(error)}`,
       );
     } finally {
       underWay.delete(rideId);
@@ -95,13 +101,24 @@ export function createSummaries(deps: SummariesDeps) {
     return underWay.get(rideId)!;
   }
 
+  /** Completes summaries that a kill or a failed write interrupted. Rides fail independently. */
+  async function settleAll() {
+    const ended = await database.read((db) => listRecordings(db, 'ended'));
+    await Promise.all(ended.map(({ rideId }) => settle(rideId)));
+    retryDelayMs = MIN_RETRY_DELAY_MS;
+  }
+
+  function scheduleRetry() {
+    cancelRetry?.();
+    cancelRetry = clock.after(retryDelayMs, () => {
+      retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+      settleAll().catch(scheduleRetry);
+    });
+  }
+
   return {
     settle,
-    /** Takes up what a kill or a full disk cut short. One ride's failure holds up no other. */
-    async settleAll() {
-      const ended = await database.read((db) => listRecordings(db, 'ended'));
-      await Promise.all(ended.map(({ rideId }) => settle(rideId)));
-    },
+    settleAll,
     withEachFinishedRide: (work: FinishWork) => void finishWork.push(work),
   };
 }
