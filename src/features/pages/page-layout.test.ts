@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { slotsOf } from '@/core/fields/default-pages';
 import { FIELD_TYPES } from '@/core/fields/field-table';
-import { layOutPage, valueSizeIn } from './page-layout';
+import { layOutLegibleCells, layOutPage, valueSizeIn } from './page-layout';
 
 const sideLength = fc.integer({ min: 200, max: 900 });
 const pageSize = fc.record({ width: sideLength, height: sideLength });
@@ -41,4 +41,21 @@ test.each([
 ] as const)('%s has one font size for %j', (type, texts) => {
   const [cell] = layOutPage(slotsOf('ride', type), { width: 390, height: 560 });
   expect(new Set(texts.map((text) => valueSizeIn(cell!, text))).size).toBe(1);
+});
+
+test('no slot is omitted on the smallest phone without a banner', () => {
+  fc.assert(
+    fc.property(slotList, (slots) => {
+      expect(layOutLegibleCells(slots, { width: 320, height: 360 })).toHaveLength(slots.length);
+    }),
+  );
+});
+
+test.each([
+  [243, 7],
+  [148, 2],
+  [20, 1],
+])('a page of %i pt shows the first %i of 8 slots', (height, expectedCount) => {
+  const slots = slotsOf('ride', ...FIELD_TYPES.slice(0, 8));
+  expect(layOutLegibleCells(slots, { width: 320, height })).toHaveLength(expectedCount);
 });

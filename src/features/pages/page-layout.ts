@@ -41,6 +41,7 @@ const ADVANCES: Record<string, number> = {
 };
 /** Any larger, and it reads as a bar and not as a missing value. */
 const LARGEST_DASH = 56;
+const MIN_LEGIBLE_VALUE_SIZE = 24;
 
 function sizeToFit(text: string, box: Size): number {
   let ems = 0;
@@ -85,4 +86,11 @@ export function layOutPage(
     y += height;
   }
   return cells;
+}
+
+/** Omits trailing slots until every value is legible, for a page whose height a banner reduces. */
+export function layOutLegibleCells(slots: readonly DataSlot[], page: Size): Cell[] {
+  const cells = layOutPage(slots, page);
+  const isLegible = cells.every(({ valueSize }) => valueSize >= MIN_LEGIBLE_VALUE_SIZE);
+  return isLegible || slots.length === 1 ? cells : layOutLegibleCells(slots.slice(0, -1), page);
 }

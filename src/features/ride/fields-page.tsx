@@ -2,7 +2,7 @@ import { memo } from 'react';
 import type { DataPage } from '@/core/fields/data-page';
 import type { Size } from '@/ui/use-size';
 import { LiveField } from '../pages/live-field';
-import { layOutPage } from '../pages/page-layout';
+import { layOutLegibleCells } from '../pages/page-layout';
 import { useServices } from '../use-services';
 
 export interface SlotPlace {
@@ -25,7 +25,7 @@ export const FieldsPage = memo(function FieldsPage({ page, size, inView, onChang
     vibrate('tap');
     onChangeSlot({ page, index });
   }
-  return layOutPage(page.slots, size).map((cell, index) => (
+  return layOutLegibleCells(page.slots, size).map((cell, index) => (
     <LiveField
       key={index}
       slot={page.slots[index]!}

@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Banner } from '@/ui/banner';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
@@ -22,10 +22,14 @@ export function RideAlerts({ inView, hasLocation }: { inView: boolean; hasLocati
   return (
     <>
       {(warning || !hasLocation) && (
-        <View style={styles.banners}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.scrollView}
+          contentContainerStyle={styles.banners}
+        >
           <LocationBanner />
           {warning && <Banner tone="warning" {...warning} />}
-        </View>
+        </ScrollView>
       )}
       {offRoute && (
         <View role="status" style={[styles.offRoute, { backgroundColor: colors.danger }]}>
@@ -40,6 +44,7 @@ export function RideAlerts({ inView, hasLocation }: { inView: boolean; hasLocati
 }
 
 const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0 },
   banners: { gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
   offRoute: {
     flexDirection: 'row',

@@ -81,5 +81,5 @@ export function RidePages({ inView, paused, alerts }: Props) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  pages: { flex: 1, overflow: 'hidden', borderTopWidth: 1, borderBottomWidth: 1 },
+  pages: { flex: 1, minHeight: 96, overflow: 'hidden', borderTopWidth: 1, borderBottomWidth: 1 },
 });
