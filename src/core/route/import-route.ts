@@ -13,8 +13,6 @@ const MAX_POINTS = 5000;
 /** Each line keeps its two ends, so this leaves most of the points for the shape. */
 const MAX_LINES = 1000;
 const OUTLINE = { points: 80, lines: 12 };
-/** Planners measure on the earth's mean radius, and geolib on the equator's. */
-const TO_MEAN_EARTH = 6_371_000 / 6_378_137;
 const POINTS_PER_SLICE = 2000;
 
 export interface RouteFile {
@@ -84,7 +82,7 @@ function* measure(lines: Lines<RoutePoint>): Sliced<number> {
     from.distanceM = distanceM;
     for (let index = 1; index < line.length; index++) {
       const to = line[index]!;
-      to.distanceM = distanceM += distanceBetweenM(from, to) * TO_MEAN_EARTH;
+      to.distanceM = distanceM += distanceBetweenM(from, to);
       from = to;
       if (++count % POINTS_PER_SLICE === 0) yield;
     }
