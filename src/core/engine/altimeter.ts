@@ -5,8 +5,8 @@ import { SENSOR_TIMEOUT_MS } from './thresholds';
 /** The cutoff period, 25 s, is longer than a gust and shorter than a hill. */
 const PRESSURE_TIME_CONSTANT_S = 4;
 
-/** The GPS time constant is proportional to the variance: 3 s at a `vAccM` of 3, and 22 s at 8. */
-const GPS_TIME_CONSTANT_S_PER_M2 = 0.35;
+/** The GPS time constant is proportional to the variance: 3 s at a `vAccM` of 3, and 19 s at 8. */
+const GPS_TIME_CONSTANT_S_PER_M2 = 0.3;
 
 /** Suppresses one-sample spikes and altitudes rounded to whole metres. */
 const MIN_GPS_TIME_CONSTANT_S = 2;

@@ -6,6 +6,9 @@ import { GpsSpeedometer } from './gps-speedometer';
 import type { TimedFix } from './outlier-filter';
 import { MAX_ACCURACY_M, MAX_SPEED_MPS, MIN_MOVING_SPEED_MPS, SPEED_WINDOW_MS } from './thresholds';
 
+/** At this length, the gain from noise and the loss from cut corners are both about 0.2%. */
+const CHORD_LENGTH_TO_ACCURACY_RATIO = 3;
+
 /** A step that matches the speed within this tolerance is noise-free, and is a chord by itself. */
 const NOISE_FREE_TOLERANCE_MPS = 0.05;
 
@@ -14,7 +17,7 @@ const START_DEBOUNCE_MS = 3000;
 
 /**
  * Distance and moving time from accepted fixes. Position noise lengthens every step, so distance is
- * a sum of chords: each runs from an anchor to the first fix outside their combined uncertainty.
+ * a sum of chords: each runs from an anchor to the first fix well outside the position error.
  * The anchor does not move while the rider is stopped.
  */
 export class GpsOdometer {
@@ -104,7 +107,8 @@ export class GpsOdometer {
     const addedM = chord.addFix(latest, anchorDistanceM);
     const speedErrorMps = Math.abs(speedometer.stepSpeedMps - speedometer.speedMps);
     const isNoiseFree = speedErrorMps < NOISE_FREE_TOLERANCE_MPS;
-    if (isNoiseFree || anchorDistanceM >= getUncertaintyM(chord.anchor, latest.fix)) chord.close();
+    const accuracyM = Math.max(chord.anchor.hAccM, latest.fix.hAccM);
+    if (isNoiseFree || anchorDistanceM >= CHORD_LENGTH_TO_ACCURACY_RATIO * accuracyM) chord.close();
     return addedM;
   }
 
