@@ -1,5 +1,6 @@
 import type { SensorValues } from '../ride/log';
 import type { Totals } from '../ride/totals';
+import { energyOfWorkKcal } from './energy';
 
 /** Distance and moving time over an interval of ride time that contains no pause. */
 export interface Movement {
@@ -9,53 +10,74 @@ export interface Movement {
   movingMs: number;
 }
 
-/** The time-weighted mean and the maximum of one quantity. */
-class TimeWeightedStatistic {
-  max: number | null = null;
-  weightedSum = 0;
-  private durationMs = 0;
+/** The state of one quantity's time-weighted mean and maximum. */
+interface Statistic {
+  weightedSum: number;
+  durationMs: number;
+  max: number | null;
+}
 
-  addValue(value: number, durationMs: number): void {
-    if (this.max === null || value > this.max) this.max = value;
-    this.weightedSum += value * durationMs;
-    this.durationMs += durationMs;
-  }
+function createStatistic(): Statistic {
+  return { weightedSum: 0, durationMs: 0, max: null };
+}
 
-  getMean(): number | null {
-    return this.durationMs > 0 ? this.weightedSum / this.durationMs : this.max;
-  }
+function getMean({ weightedSum, durationMs, max }: Statistic): number | null {
+  return durationMs > 0 ? weightedSum / durationMs : max;
 }
 
 /** The running totals of the whole ride or of one segment. */
 export class Accumulator {
   distanceM = 0;
-  movingMs = 0;
-  energyKcal = 0;
+  private movingMs = 0;
+  /** Covers only the time without a power meter. */
+  private estimatedEnergyKcal = 0;
   private maxSpeedMps = 0;
   private ascentM = 0;
   private descentM = 0;
   private maxElevM: number | null = null;
   private minElevM: number | null = null;
-  private readonly hr = new TimeWeightedStatistic();
-  private readonly cadence = new TimeWeightedStatistic();
-  private readonly power = new TimeWeightedStatistic();
-  private readonly rollingPowerToTheFourth = new TimeWeightedStatistic();
+  private readonly hr = createStatistic();
+  private readonly cadence = createStatistic();
+  private readonly power = createStatistic();
+  private readonly rollingPowerToTheFourth = createStatistic();
 
   addMovement({ distanceM, movingMs }: Movement, energyKcal: number, fraction: number): void {
     this.distanceM += distanceM * fraction;
     this.movingMs += movingMs * fraction;
-    this.energyKcal += energyKcal * fraction;
+    this.estimatedEnergyKcal += energyKcal * fraction;
   }
 
-  addSensorValues({ hr, cadenceRpm, powerW }: SensorValues, durationMs: number): void {
-    if (hr !== null) this.hr.addValue(hr, durationMs);
+  /** Adds values that were constant for `durationMs` to the means. */
+  integrateSensorValues(
+    values: SensorValues,
+    rollingPowerW: number | null,
+    durationMs: number,
+  ): void {
+    const { hr, cadenceRpm, powerW } = values;
+    if (hr !== null) {
+      this.hr.weightedSum += hr * durationMs;
+      this.hr.durationMs += durationMs;
+    }
     // Average cadence excludes coasting and average power includes it, as on head units.
-    if (cadenceRpm !== null) this.cadence.addValue(cadenceRpm, cadenceRpm > 0 ? durationMs : 0);
-    if (powerW !== null) this.power.addValue(powerW, durationMs);
+    if (cadenceRpm !== null && cadenceRpm > 0) {
+      this.cadence.weightedSum += cadenceRpm * durationMs;
+      this.cadence.durationMs += durationMs;
+    }
+    if (powerW !== null) {
+      this.power.weightedSum += powerW * durationMs;
+      this.power.durationMs += durationMs;
+    }
+    if (rollingPowerW !== null) {
+      const squaredPower = rollingPowerW * rollingPowerW;
+      this.rollingPowerToTheFourth.weightedSum += squaredPower * squaredPower * durationMs;
+      this.rollingPowerToTheFourth.durationMs += durationMs;
+    }
   }
 
-  addRollingPower(powerW: number, durationMs: number): void {
-    this.rollingPowerToTheFourth.addValue(powerW * powerW * powerW * powerW, durationMs);
+  updateSensorMaxima({ hr, cadenceRpm, powerW }: SensorValues): void {
+    if (hr !== null && hr >= (this.hr.max ?? 0)) this.hr.max = hr;
+    if (cadenceRpm !== null && cadenceRpm >= (this.cadence.max ?? 0)) this.cadence.max = cadenceRpm;
+    if (powerW !== null && powerW >= (this.power.max ?? 0)) this.power.max = powerW;
   }
 
   addSpeed(speedMps: number): void {
@@ -71,7 +93,7 @@ export class Accumulator {
   }
 
   getTotals(elapsedMs: number, timerMs: number): Totals {
-    const meanFourthPower = this.rollingPowerToTheFourth.getMean();
+    const meanFourthPower = getMean(this.rollingPowerToTheFourth);
     return {
       elapsedTimeS: elapsedMs / 1000,
       timerTimeS: timerMs / 1000,
@@ -83,15 +105,15 @@ export class Accumulator {
       descentM: this.descentM,
       maxElevM: this.maxElevM,
       minElevM: this.minElevM,
-      avgHr: this.hr.getMean(),
+      avgHr: getMean(this.hr),
       maxHr: this.hr.max,
-      avgCadenceRpm: this.cadence.getMean(),
+      avgCadenceRpm: getMean(this.cadence),
       maxCadenceRpm: this.cadence.max,
-      avgPowerW: this.power.getMean(),
+      avgPowerW: getMean(this.power),
       maxPowerW: this.power.max,
       normalizedPowerW: meanFourthPower === null ? null : meanFourthPower ** 0.25,
       workKj: this.power.max === null ? null : this.power.weightedSum / 1e6,
-      energyKcal: this.energyKcal,
+      energyKcal: this.estimatedEnergyKcal + energyOfWorkKcal(this.power.weightedSum / 1000),
     };
   }
 }

@@ -165,7 +165,7 @@ class Engine implements RideEngine {
   }
 
   private addInstantValues(accumulator: Accumulator, motion: Motion): void {
-    accumulator.addSensorValues(this.sensors, 0);
+    accumulator.updateSensorMaxima(this.sensors);
     accumulator.addAltitude(motion.altM, motion.altitudeChangeM);
     if (motion.isSpeedCorroborated) accumulator.addSpeed(motion.speedMps!);
   }

@@ -3,7 +3,7 @@ import type { Fix } from '../ride/log';
 import type { Movement } from './accumulator';
 import { Chord, type ProjectedFixListener } from './chord';
 import { GpsSpeedometer } from './gps-speedometer';
-import type { TimedFix } from './outlier-filter';
+import type { AcceptedFix, TimedFix } from './outlier-filter';
 import { MAX_ACCURACY_M, MAX_SPEED_MPS, MIN_MOVING_SPEED_MPS, SPEED_WINDOW_MS } from './thresholds';
 
 /** At this length, the gain from noise and the loss from cut corners are both about 0.2%. */
@@ -48,7 +48,7 @@ export class GpsOdometer {
     return this.isMoving || this.speedometer.isReported ? this.speedometer.speedMps : 0;
   }
 
-  addFix(current: TimedFix): Movement | null {
+  addFix(current: AcceptedFix): Movement | null {
     const { speedometer } = this;
     const previousMs = this.latest.tMs;
     const endMs = current.tMs;

@@ -1,5 +1,5 @@
 import { distanceBetweenM } from '../geo/position';
-import type { TimedFix } from './outlier-filter';
+import type { AcceptedFix, TimedFix } from './outlier-filter';
 import { MAX_SPEED_MPS, SPEED_WINDOW_MS } from './thresholds';
 
 /** Noise and curvature shorten a step by up to 25%. A speed further above the steps is a spike. */
@@ -23,10 +23,10 @@ export class GpsSpeedometer {
     this.window = [first];
   }
 
-  addFix(current: TimedFix): void {
+  addFix(current: AcceptedFix): void {
     const { window } = this;
     const { speedMps, hAccM } = current.fix;
-    const stepSpeedMps = getSpeedBetweenMps(window[window.length - 1]!, current);
+    const { stepSpeedMps } = current;
     window.push(current);
     while (current.tMs - window[1]!.tMs >= SPEED_WINDOW_MS) window.shift();
     const oldest = window[0]!;

@@ -2,7 +2,7 @@ import type { Sample } from '../ride/log';
 import type { Movement } from './accumulator';
 import type { ProjectedFixListener } from './chord';
 import { GpsOdometer } from './gps-odometer';
-import type { TimedFix } from './outlier-filter';
+import type { AcceptedFix } from './outlier-filter';
 import { MIN_MOVING_SPEED_MPS, SPEED_WINDOW_MS } from './thresholds';
 import { WheelOdometer } from './wheel-odometer';
 
@@ -30,7 +30,7 @@ export class Odometer {
     this.countedUntilMs = startMs;
   }
 
-  addSample({ tMs, wheelM, wheelSpeedMps }: Sample, acceptedFixes: TimedFix[]): Movement | null {
+  addSample({ tMs, wheelM, wheelSpeedMps }: Sample, acceptedFixes: AcceptedFix[]): Movement | null {
     const wasWheelActive = this.isWheelActive(tMs);
     const gpsMovement = this.addFixes(acceptedFixes);
     this.gps?.chord.closeIfExpired(tMs);
@@ -78,7 +78,7 @@ export class Odometer {
     return nowMs - this.wheel.lastRotationMs <= SPEED_WINDOW_MS;
   }
 
-  private addFixes(fixes: TimedFix[]): Movement | null {
+  private addFixes(fixes: AcceptedFix[]): Movement | null {
     let total: Movement | null = null;
     for (const fix of fixes) {
       if (this.gps) {

@@ -13,6 +13,11 @@ export interface TimedFix {
   fix: Fix;
 }
 
+export interface AcceptedFix extends TimedFix {
+  /** Distance over time from the previous accepted fix, or 0 for the first. */
+  stepSpeedMps: number;
+}
+
 interface Vector {
   east: number;
   north: number;
@@ -27,14 +32,14 @@ export function isValidFix({ lat, lon, hAccM }: Fix): boolean {
  * buffered: they are discarded if the track returns to the prediction, and accepted on timeout.
  */
 export class OutlierFilter {
-  private lastAccepted: TimedFix | null = null;
-  private velocityMps: Vector = { east: 0, north: 0 };
+  private lastAccepted: AcceptedFix | null = null;
+  private readonly velocityMps: Vector = { east: 0, north: 0 };
   /** The previous fix's offset from its predicted position. */
   private residualM: Vector = { east: 0, north: 0 };
   private pending: TimedFix[] = [];
 
   /** Returns the fixes that are now accepted, oldest first. `tMs` must increase between calls. */
-  addFix(current: TimedFix): TimedFix[] {
+  addFix(current: TimedFix): AcceptedFix[] {
     const { lastAccepted, velocityMps } = this;
     if (!lastAccepted) return this.addInitialFix(current);
 
@@ -52,10 +57,9 @@ export class OutlierFilter {
     // Turning and braking increase the residual, but never the distance.
     const isPlausible =
       distanceM <= MAX_SPEED_MPS * intervalS &&
-      (getLength(residualM) <= toleranceM || distanceM <= getLength(velocityMps) * intervalS);
+      (getLength(residualM) <= toleranceM || distanceM <= lastAccepted.stepSpeedMps * intervalS);
     if (isPlausible && this.pending.length === 0) {
-      this.acceptFix(lastAccepted, current);
-      return [current];
+      return [this.acceptFix(lastAccepted, current, displacementM)];
     }
 
     this.pending.push(current);
@@ -64,11 +68,10 @@ export class OutlierFilter {
   }
 
   /** The first fix can be a cached one from far away, so it needs a second fix to corroborate it. */
-  private addInitialFix(current: TimedFix): TimedFix[] {
+  private addInitialFix(current: TimedFix): AcceptedFix[] {
     const first = this.pending.pop();
     if (first && isReachable(first, current)) {
-      this.acceptFix(first, current);
-      return [first, current];
+      return [{ ...first, stepSpeedMps: 0 }, this.acceptFix(first, current)];
     }
     this.pending.push(current);
     return [];
@@ -85,18 +88,23 @@ export class OutlierFilter {
   }
 
   /** Accepts the oldest pending fix and filters the rest against it. */
-  private acceptPending(lastAccepted: TimedFix): TimedFix[] {
+  private acceptPending(lastAccepted: TimedFix): AcceptedFix[] {
     const oldest = this.pending.shift()!;
     const successors = this.pending.splice(0);
-    this.acceptFix(lastAccepted, oldest);
-    return [oldest, ...successors.flatMap((successor) => this.addFix(successor))];
+    const accepted = this.acceptFix(lastAccepted, oldest);
+    return [accepted, ...successors.flatMap((successor) => this.addFix(successor))];
   }
 
-  private acceptFix(previous: TimedFix, current: TimedFix): void {
-    const intervalS = (current.tMs - previous.tMs) / 1000;
-    const { east, north } = getDisplacementM(previous.fix, current.fix);
-    this.velocityMps = { east: east / intervalS, north: north / intervalS };
-    this.lastAccepted = current;
+  private acceptFix(
+    previous: TimedFix,
+    { tMs, fix }: TimedFix,
+    displacementM = getDisplacementM(previous.fix, fix),
+  ): AcceptedFix {
+    const intervalS = (tMs - previous.tMs) / 1000;
+    this.velocityMps.east = displacementM.east / intervalS;
+    this.velocityMps.north = displacementM.north / intervalS;
+    this.lastAccepted = { tMs, fix, stepSpeedMps: getLength(displacementM) / intervalS };
+    return this.lastAccepted;
   }
 }
 

@@ -6,7 +6,6 @@ import {
   powerZone,
 } from '../ride/zones';
 import type { Accumulator } from './accumulator';
-import { energyOfWorkKcal } from './energy';
 import { SlidingWindow } from './sliding-window';
 import { SENSOR_TIMEOUT_MS } from './thresholds';
 
@@ -82,25 +81,12 @@ export class SensorTracker implements SensorValues {
     segment: Accumulator,
   ): void {
     const { hr, powerW } = this;
-    ride.addSensorValues(this, durationMs);
-    segment.addSensorValues(this, durationMs);
+    const rollingPowerW = powerW === null ? null : this.addWork(powerW, durationMs);
+    ride.integrateSensorValues(this, rollingPowerW, durationMs);
+    segment.integrateSensorValues(this, rollingPowerW, durationMs);
     if (hr !== null) this.hrZoneTimesMs[hrZone(hr, settings.hrMax) - 1]! += durationMs;
     if (powerW === null) return;
-
     this.powerZoneTimesMs[powerZone(powerW, settings.thresholdPowerW) - 1]! += durationMs;
-    const energyKcal = energyOfWorkKcal((powerW * durationMs) / 1000);
-    ride.energyKcal += energyKcal;
-    segment.energyKcal += energyKcal;
-
-    this.powerTimeMs += durationMs;
-    this.contiguousPowerTimeMs += durationMs;
-    this.workMillijoules += powerW * durationMs;
-    this.workByPowerTime.addPoint(this.powerTimeMs, this.workMillijoules);
-    if (this.powerTimeMs < POWER_WINDOW_MS) return;
-
-    const rollingPowerW = this.workByPowerTime.getChange(POWER_WINDOW_MS) / POWER_WINDOW_MS;
-    ride.addRollingPower(rollingPowerW, durationMs);
-    segment.addRollingPower(rollingPowerW, durationMs);
   }
 
   /** The mean over `windowS`, at most 30, with the current value as its last second. */
@@ -108,5 +94,15 @@ export class SensorTracker implements SensorValues {
     if (this.powerW === null) return null;
     const earlierMs = Math.min((windowS - 1) * 1000, this.contiguousPowerTimeMs);
     return (this.workByPowerTime.getChange(earlierMs) + this.powerW * 1000) / (earlierMs + 1000);
+  }
+
+  /** Returns the mean power over `POWER_WINDOW_MS`, or null until that window is full. */
+  private addWork(powerW: number, durationMs: number): number | null {
+    this.powerTimeMs += durationMs;
+    this.contiguousPowerTimeMs += durationMs;
+    this.workMillijoules += powerW * durationMs;
+    this.workByPowerTime.addPoint(this.powerTimeMs, this.workMillijoules);
+    if (this.powerTimeMs < POWER_WINDOW_MS) return null;
+    return this.workByPowerTime.getChange(POWER_WINDOW_MS) / POWER_WINDOW_MS;
   }
 }

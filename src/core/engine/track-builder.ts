@@ -9,11 +9,13 @@ const PROJECTION_TIMEOUT_MS = OUTLIER_TIMEOUT_MS + CHORD_TIMEOUT_MS;
 export class TrackBuilder {
   private readonly points: { point: TrackPoint; timerTimeS: number; hasFix: boolean }[] = [];
   private readonly fixes: TimedFix[] = [];
+  private projectedUntilMs = -Infinity;
 
   constructor(private readonly onPoint: (point: TrackPoint, timerTimeS: number) => void) {}
 
   addProjectedFix(projected: TimedFix): void {
     this.fixes.push(projected);
+    this.projectedUntilMs = projected.tMs;
   }
 
   /** `point` has no position yet. `hasFix` says whether its sample had a valid fix. */
@@ -29,8 +31,9 @@ export class TrackBuilder {
   private isOldestPointResolved(nowMs: number): boolean {
     const { point, hasFix } = this.points[0]!;
     // Fixes are projected in time order, so a later one resolves all points before it.
-    const projectedUntilMs = this.fixes[this.fixes.length - 1]?.tMs ?? -Infinity;
-    return !hasFix || projectedUntilMs >= point.tMs || nowMs - point.tMs > PROJECTION_TIMEOUT_MS;
+    return (
+      !hasFix || this.projectedUntilMs >= point.tMs || nowMs - point.tMs > PROJECTION_TIMEOUT_MS
+    );
   }
 
   private emitOldestPoint(): void {
