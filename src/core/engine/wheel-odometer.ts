@@ -25,10 +25,11 @@ export class WheelOdometer {
     const startMs = this.countedUntilMs;
     const intervalMs = endMs - startMs;
     let distanceM = Math.max(0, wheelM - this.gpsDistanceSinceReadingM);
-    const speedMps = reportedSpeedMps ?? (intervalMs > 0 ? (distanceM * 1000) / intervalMs : 0);
     // The first reading can include rotations from before Start or Resume.
-    const isFirstReading = this.lastReadingMs === -Infinity;
-    if (isFirstReading) distanceM = Math.min(distanceM, (speedMps * intervalMs) / 1000);
+    if (this.lastReadingMs === -Infinity) {
+      distanceM = Math.min(distanceM, ((reportedSpeedMps ?? 0) * intervalMs) / 1000);
+    }
+    const speedMps = reportedSpeedMps ?? (intervalMs > 0 ? (distanceM * 1000) / intervalMs : 0);
     this.lastReadingMs = this.countedUntilMs = endMs;
     this.gpsDistanceSinceReadingM = 0;
 

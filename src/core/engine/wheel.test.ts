@@ -97,6 +97,14 @@ test('rotations during a pause are not counted', () => {
   expectConstantSpeedTotals(log, 200);
 });
 
+test('a first reading without a speed adds no distance', () => {
+  const log = new LogBuilder()
+    .addSamples({ durationS: 17, speedMps: 0, hasGps: false })
+    .addSamples({ durationS: 1, speedMps: 0, hasGps: false, readings: { wheelM: 400 } })
+    .addSamples(WHEEL_ONLY);
+  expectConstantSpeedTotals(log, 100);
+});
+
 test.each([{ wheelM: 100_000 }, { wheelSpeedMps: 200 }])(
   'a reading with %o is ignored',
   (readings) => {

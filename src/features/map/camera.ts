@@ -1,5 +1,5 @@
 import type { Point } from '@/core/geo/fit-to-box';
-import { degreesEast, METRES_PER_DEGREE, type Position } from '@/core/geo/position';
+import { degreesEast, type Position } from '@/core/geo/position';
 import { clamp } from '@/core/math';
 import type { Size } from '@/ui/use-size';
 
@@ -10,6 +10,8 @@ export interface Camera extends Position {
 
 /** MapLibre's world is this many points wide at zoom 0, and doubles with each level. */
 const WORLD_PT = 512;
+/** Web Mercator uses the equatorial radius. */
+const MERCATOR_METRES_PER_DEGREE = 111_319.49;
 const MAX_MERCATOR_LAT = 85.05;
 const MAX_FITTED_ZOOM = 16;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -27,7 +29,7 @@ export function latitudeAt(north: number): number {
 }
 
 export function metresPerPoint({ lat, zoom }: Camera): number {
-  return (METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE)) / pointsPerDegree(zoom);
+  return (MERCATOR_METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE)) / pointsPerDegree(zoom);
 }
 
 export function toScreen({ lat, lon }: Position, camera: Camera, size: Size): Point {
