@@ -47,9 +47,8 @@ export function createLocationStandIn(world: World, os: PhoneOs, permission: Per
     void task.run({ data: data as never, error, executionInfo });
   }
 
-  const libraries: Pick<RecordingLibraries, 'location' | 'tasks' | 'loadGeoid'> = {
+  const libraries: Pick<RecordingLibraries, 'location' | 'tasks'> = {
     tasks: { defineTask: (taskName, run) => void (task = { taskName, run }) },
-    loadGeoid: async () => ({ meanSeaLevel }),
     location: {
       getForegroundPermissionsAsync: () =>
         permission.calls.getPermissionsAsync().then(withAccuracy),

@@ -1,15 +1,19 @@
 import type { LocationObject } from 'expo-location';
+import { getGeoidHeightM } from '@/core/geo/geoid';
 import type { StampedFix } from '@/features/recording/platform';
 import type { PhoneOs } from './gps';
 
+export type FixSource = 'task' | 'preview';
+
 /**
- * Gives null for an invalid fix. For "unknown", iOS reports a negative number and Android 0.
- * Altitude comes above the ellipsoid, and is left out unless `seaLevelM` is there to convert it.
+ * Returns null for an invalid fix. For "unknown", iOS reports a negative number and Android 0.
+ * The task's altitude is above the ellipsoid, and is converted to sea level. A preview's altitude
+ * has a different datum on iOS and is not needed, so it is omitted.
  */
 export function toStampedFix(
   { coords, timestamp }: LocationObject,
   os: PhoneOs,
-  seaLevelM: ((lat: number, lon: number) => number) | null,
+  source: FixSource,
 ): StampedFix | null {
   const { latitude: lat, longitude: lon, altitude, speed } = coords;
   const hAccM = positive(coords.accuracy);
@@ -18,7 +22,9 @@ export function toStampedFix(
 
   const hasAltitude = os === 'ios' ? (coords.altitudeAccuracy ?? 1) > 0 : altitude !== 0;
   const altM =
-    altitude !== null && hasAltitude && seaLevelM ? altitude - seaLevelM(lat, lon) : null;
+    altitude !== null && hasAltitude && source === 'task'
+      ? altitude - getGeoidHeightM(lat, lon)
+      : null;
   return {
     stampMs: timestamp,
     fix: {
