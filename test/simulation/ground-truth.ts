@@ -73,7 +73,7 @@ function sumIncreases(intervals: RecordedInterval[], key: 'distanceM' | 'altM') 
   let sumM = 0;
   for (const interval of intervals) {
     for (let index = 1; index < interval.length; index++) {
-      sumM += Math.max(0, interval[index][key] - interval[index - 1][key]);
+      sumM += Math.max(0, interval[index]![key] - interval[index - 1]![key]);
     }
   }
   return sumM;

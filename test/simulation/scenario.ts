@@ -91,7 +91,7 @@ export type Scenario = ReturnType<typeof generateScenario>;
 export type ScenarioEvent = Scenario['events'][number]['event'];
 
 export function generateScenario(seed: number) {
-  return fc.sample(scenarioArbitrary, { seed, numRuns: 1, unbiased: true })[0];
+  return fc.sample(scenarioArbitrary, { seed, numRuns: 1, unbiased: true })[0]!;
 }
 
 /** The first event of `type` that covers `timeS`. An event without `durationS` covers one second. */
