@@ -41,7 +41,7 @@ export function SegmentHeadings({ columns }: { columns: SegmentColumn[] }) {
           variant="caption"
           color="muted"
           maxFontSizeMultiplier={1.2}
-          style={cellStyle(label)}
+          style={getCellStyle(label)}
         >
           {heading}
         </Text>
@@ -76,7 +76,7 @@ export function SegmentRow({
           variant="figure"
           numberOfLines={1}
           adjustsFontSizeToFit
-          style={[cellStyle(label), styles.figure]}
+          style={[getCellStyle(label), styles.figure]}
         >
           {text}
         </Text>
@@ -85,7 +85,10 @@ export function SegmentRow({
   );
 }
 
-const cellStyle = (label: string) => (label === 'Time' ? styles.wideCell : styles.cell);
+/** Relative widths of the columns with long values, such as "17:05:33" and "10,250". */
+const COLUMN_FLEX: Record<string, number> = { Time: 1.6, Ascent: 1.3 };
+
+const getCellStyle = (label: string) => [styles.cell, { flex: COLUMN_FLEX[label] ?? 1 }];
 
 const styles = StyleSheet.create({
   row: {
@@ -96,7 +99,6 @@ const styles = StyleSheet.create({
   },
   ruled: { borderTopWidth: StyleSheet.hairlineWidth },
   number: { minWidth: 20 },
-  cell: { flex: 1, textAlign: 'right' },
-  wideCell: { flex: 1.7, textAlign: 'right' },
+  cell: { textAlign: 'right' },
   figure: { fontSize: 15 },
 });

@@ -12,7 +12,7 @@ export function HeartRateZones({ result: { hrZoneTimesS, settings } }: { result:
       timesS={hrZoneTimesS}
       ranges={formatZoneRanges(HR_ZONE_STARTS_PERCENT, settings.hrMax)}
       unit="bpm"
-      footnote={`Based on a maximum heart rate of ${settings.hrMax} bpm, from Settings.`}
+      footnote={`Based on a maximum heart rate of ${settings.hrMax}\u00a0bpm, from Settings.`}
     />
   );
 }
@@ -23,7 +23,7 @@ export function PowerZones({ result: { powerZoneTimesS, settings } }: { result: 
       timesS={powerZoneTimesS}
       ranges={formatZoneRanges(POWER_ZONE_STARTS_PERCENT, settings.thresholdPowerW)}
       unit="W"
-      footnote={`Based on a threshold power of ${settings.thresholdPowerW} W, from Settings.`}
+      footnote={`Based on a threshold power of ${settings.thresholdPowerW}\u00a0W, from Settings.`}
     />
   );
 }
