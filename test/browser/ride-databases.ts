@@ -17,17 +17,20 @@ const ROWS_PER_INSERT = 500;
 /** Parents before children, for the foreign keys. */
 const RIDE_TABLES = ['rides', 'recordings', 'log_chunks', 'ride_results', 'track_chunks'];
 
+/** The end of a year, when the year's totals have the most rides to sum. */
+export const HISTORY_END_MS = Date.parse('2026-12-31T09:00:00Z');
+
 const buildLog = (hours: number) => buildLoopLog({ durationS: hours * 3600, splitEveryS: 600 });
 
-function buildIdentity(id: string, hoursAgo: number) {
+function buildIdentity(id: string, startMs: number) {
   return {
     id,
-    startedAt: new Date(Date.now() - hoursAgo * HOUR_MS).toISOString(),
+    startedAt: new Date(startMs).toISOString(),
     utcOffsetMin: 0,
   };
 }
 
-/** One ride a day, from "Ride 1" up to today. They have no log or track: History reads neither. */
+/** One ride a day, from "Ride 1" to HISTORY_END_MS, with no log or track: History reads neither. */
 export async function buildHistoryDatabase(rideCount: number): Promise<Sqlite> {
   const summarizer = createRideSummarizer();
   for (const entry of buildLog(1)) summarizer.apply(entry);
@@ -38,7 +41,10 @@ export async function buildHistoryDatabase(rideCount: number): Promise<Sqlite> {
   const { database } = await device.launch();
   await database.write(async (db) => {
     for (let index = 0; index < rideCount; index++) {
-      const { id, ...start } = buildIdentity(`ride-${index}`, 1 + 24 * index);
+      const { id, ...start } = buildIdentity(
+        `ride-${index}`,
+        HISTORY_END_MS - index * 24 * HOUR_MS,
+      );
       await insertRide(
         db,
         { id, ...start, name: `Ride ${rideCount - index}`, state: 'paused' },
@@ -54,13 +60,16 @@ export async function buildHistoryDatabase(rideCount: number): Promise<Sqlite> {
 export async function buildFinishedRideDatabase(hours: number): Promise<Sqlite> {
   const device = createDevice();
   const { recorder } = await device.launch();
-  await recorder.importLog(buildIdentity('finished', hours), buildLog(hours));
+  await recorder.importLog(
+    buildIdentity('finished', Date.now() - hours * HOUR_MS),
+    buildLog(hours),
+  );
   return device.sqlite;
 }
 
 /** The state that a kill leaves after `hours` of recording. */
 export async function buildKilledRideDatabase(hours: number): Promise<Sqlite> {
-  const identity = buildIdentity('killed', hours);
+  const identity = buildIdentity('killed', Date.now() - hours * HOUR_MS);
   const entries = buildLog(hours).filter(({ kind }) => kind !== 'finish');
   const device = createDevice();
   const { database } = await device.launch();

@@ -3,7 +3,7 @@ import { SourceMap, type SourceMapping } from 'node:module';
 import { beforeAll, expect, test } from 'vitest';
 import { runExpo } from '@dev/expo-cli';
 
-const OUTPUT_DIRECTORY = 'dist/ios-javascript';
+const OUTPUT_DIRECTORY = 'dist/ios-unminified';
 const MODULE_DEFINITION = /^__d\((?<code>[^]*?)},(?<id>\d+),(?<dependencyIds>\[[\d,]*\])\);$/gm;
 /** Metro's output for `() => import(…)`, which evaluates its module only when it is called. */
 const DEFERRED_IMPORT = /\(\) => require\(_dependencyMap\[\d+\]\)\(_dependencyMap\[\d+\], /g;
