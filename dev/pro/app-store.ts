@@ -46,6 +46,7 @@ export async function addAppStore(stores: FastifyInstance) {
       APPLE_ROOT_CERTIFICATES: chain.rootBase64,
     },
     find: (id: string) => records.get(id),
+    deleteRecord: (id: string) => records.delete(id),
 
     /** Each `active` begins a new billing period. The notification is signed, and not yet sent. */
     async set(id: string, state: SubscriptionState, fields: JWSTransactionDecodedPayload = {}) {

@@ -80,6 +80,17 @@ describe('an old receipt', () => {
   });
 });
 
+test('a signed receipt unknown to the App Store is valid until it expires', async ({
+  server,
+  stores,
+}) => {
+  const { receipt } = await stores.apple.set(ID, 'active');
+  stores.apple.deleteRecord(ID);
+  expect(await server.check('apple', receipt)).toBe(true);
+  passHours(MONTH_H);
+  expect(await server.check('apple', receipt)).toBe(false);
+});
+
 describe('while the App Store is down', () => {
   test('a new receipt gives Pro on its signature', async ({ server, stores }) => {
     stores.condition.down = true;

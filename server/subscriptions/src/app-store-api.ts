@@ -1,4 +1,6 @@
 import {
+  APIError,
+  APIException,
   AppStoreServerAPIClient,
   Environment,
   type LastTransactionsItem,
@@ -22,18 +24,24 @@ export function createAppStoreApi(
     protected override async makeFetchRequest(...request: Parameters<Transport>) {
       const [path, query, method, , headers] = request;
       const response = await send(`${ORIGINS[environment]}${path}?${query}`, { method, headers });
-      if (!response.ok) throw new Error(`The App Store answered ${response.status}.`);
       return response as unknown as ReturnType<Transport>;
     }
   }
   const client = new Client(privateKey, keyId, issuerId, bundleId, environment);
 
   return {
-    async status(originalTransactionId: string): Promise<LastTransactionsItem | undefined> {
-      const { data = [] } = await client.getAllSubscriptionStatuses(originalTransactionId);
-      return data
-        .flatMap((group) => group.lastTransactions ?? [])
-        .find((item) => item.originalTransactionId === originalTransactionId);
+    /** Resolves to undefined if the App Store has no record of `originalTransactionId`. */
+    async fetchStatus(originalTransactionId: string): Promise<LastTransactionsItem | undefined> {
+      try {
+        const { data = [] } = await client.getAllSubscriptionStatuses(originalTransactionId);
+        return data
+          .flatMap((group) => group.lastTransactions ?? [])
+          .find((item) => item.originalTransactionId === originalTransactionId);
+      } catch (error) {
+        if (!(error instanceof APIException)) throw error;
+        if (error.apiError === APIError.TRANSACTION_ID_NOT_FOUND) return undefined;
+        throw new Error(`The App Store returned HTTP ${error.httpStatusCode}.`);
+      }
     },
   };
 }

@@ -64,7 +64,15 @@ function createReader(
     async readReceipt(token: string): Promise<Claim | null> {
       const signed = readTransaction(store, await verifier.verifyAndDecodeTransaction(token));
       if (!signed) return null;
-      return { key: signed, signed, askStore: async () => readStatus(await api.status(signed.id)) };
+      return {
+        key: signed,
+        signed,
+        async askStore() {
+          const status = await api.fetchStatus(signed.id);
+          // Without a record in the App Store, the signed expiry date decides.
+          return status ? readStatus(status) : signed;
+        },
+      };
     },
 
     /** Every kind of notification carries the subscription's state, so its kind doesn't matter. */
