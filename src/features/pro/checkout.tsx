@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { messageOf } from '@/core/errors';
@@ -10,14 +11,16 @@ import { Touchable } from '@/ui/touchable';
 import type { Notice } from '../notices/notices';
 import { useServices } from '../use-services';
 import type { Offer } from './platform';
-import { useCheckout } from './use-checkout';
+import { OUTCOMES, useCheckout } from './use-checkout';
 
 /** The paywall's lower half: the price, the buttons and what came of pressing them. */
 export function Checkout({ onMessageShown }: { onMessageShown(): void }) {
   const { pro, legalUrls } = useServices();
-  const offer = useQuery({ queryKey: ['pro-offer'], queryFn: pro.offer, gcTime: 0 });
+  // A rider with an unconfirmed receipt has already paid, and must not be offered a purchase.
+  const isUnconfirmed = useAtomValue(pro.statusAtom) === 'unconfirmed';
   const [message, setMessage] = useState<Notice | null>(null);
   const { run, running } = useCheckout(report);
+  const visibleMessage = message ?? (isUnconfirmed ? OUTCOMES.unconfirmed : null);
 
   function report(notice: Notice) {
     setMessage(notice);
@@ -26,35 +29,17 @@ export function Checkout({ onMessageShown }: { onMessageShown(): void }) {
 
   return (
     <View style={styles.checkout}>
-      {message && !running && (
+      {visibleMessage && !running && (
         <View onLayout={onMessageShown}>
-          <Banner {...message} />
+          <Banner {...visibleMessage} />
         </View>
       )}
-      {offer.isError ? (
-        <Banner
-          tone="warning"
-          title="Could not load the price"
-          detail={messageOf(offer.error)}
-          action={{ label: 'Try again', onPress: offer.refetch }}
+      {!isUnconfirmed && (
+        <PriceOffer
+          busy={running === 'purchase'}
+          disabled={running !== null}
+          onSubscribe={() => run('purchase')}
         />
-      ) : (
-        <>
-          <View>
-            <Text variant="heading" color={offer.data ? 'text' : 'muted'} centered>
-              {offer.data ? describeOffer(offer.data) : 'Loading the price…'}
-            </Text>
-            <Text variant="caption" color="muted" centered>
-              Renews automatically until you cancel.
-            </Text>
-          </View>
-          <Button
-            label="Subscribe"
-            busy={running === 'purchase'}
-            disabled={!offer.data || running !== null}
-            onPress={() => run('purchase')}
-          />
-        </>
       )}
       <View>
         <Button
@@ -71,6 +56,45 @@ export function Checkout({ onMessageShown }: { onMessageShown(): void }) {
         </View>
       </View>
     </View>
+  );
+}
+
+interface PriceOfferProps {
+  busy: boolean;
+  disabled: boolean;
+  onSubscribe(): void;
+}
+
+function PriceOffer({ busy, disabled, onSubscribe }: PriceOfferProps) {
+  const { pro } = useServices();
+  const offer = useQuery({ queryKey: ['pro-offer'], queryFn: pro.offer, gcTime: 0 });
+  if (offer.isError) {
+    return (
+      <Banner
+        tone="warning"
+        title="Could not load the price"
+        detail={messageOf(offer.error)}
+        action={{ label: 'Try again', onPress: offer.refetch }}
+      />
+    );
+  }
+  return (
+    <>
+      <View>
+        <Text variant="heading" color={offer.data ? 'text' : 'muted'} centered>
+          {offer.data ? describeOffer(offer.data) : 'Loading the price…'}
+        </Text>
+        <Text variant="caption" color="muted" centered>
+          Renews automatically until you cancel.
+        </Text>
+      </View>
+      <Button
+        label="Subscribe"
+        busy={busy}
+        disabled={disabled || !offer.data}
+        onPress={onSubscribe}
+      />
+    </>
   );
 }
 
@@ -102,7 +126,7 @@ function LegalLink({ label, url, report }: LegalLinkProps) {
 }
 
 const styles = StyleSheet.create({
-  checkout: { gap: space.md },
+  checkout: { gap: space.md, paddingTop: space.sm },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: space.xl },
   link: { minHeight: touch.min, justifyContent: 'center' },
   underlined: { textDecorationLine: 'underline' },

@@ -9,6 +9,7 @@ import { space, useTheme } from '@/ui/theme';
 import { useServices } from '../use-services';
 import { Checkout } from './checkout';
 import { FeatureList } from './feature-list';
+import { ProfileIllustration } from './profile-illustration';
 
 export function Paywall() {
   const { paywall } = useServices().pro;
@@ -41,6 +42,7 @@ export function Paywall() {
           ref={scroller}
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.sm }]}
         >
+          <ProfileIllustration />
           <FeatureList tapped={request?.feature} />
           <Checkout onMessageShown={() => scroller.current?.scrollToEnd()} />
         </ScrollView>
@@ -55,14 +57,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingTop: space.lg,
-    paddingBottom: space.sm,
     paddingLeft: space.lg,
     paddingRight: space.xs,
   },
   content: {
     flexGrow: 1,
-    justifyContent: 'space-between',
-    gap: space.lg,
+    gap: space.sm,
     paddingHorizontal: space.lg,
   },
 });

@@ -3,22 +3,22 @@ export const PRO_FEATURES = {
   routes: {
     paid: true,
     title: 'Routes',
-    detail: 'Import a GPX route and follow it on the map, with its climbs.',
+    detail: 'Follow a GPX route and its climbs.',
   },
   strava: {
     paid: true,
     title: 'Upload to Strava',
-    detail: 'Each ride goes up when you finish, or when you are back online.',
+    detail: 'Each ride goes up when you finish.',
   },
   autoSegments: {
     paid: true,
     title: 'Auto-segments',
-    detail: 'Split a ride by distance or time, with your hands on the bars.',
+    detail: 'Split a ride by distance or time.',
   },
   export: {
     paid: true,
     title: 'GPX and FIT export',
-    detail: 'Take any ride to a coach or another app.',
+    detail: 'Take rides to a coach or another app.',
   },
 };
 

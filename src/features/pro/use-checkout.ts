@@ -4,7 +4,7 @@ import type { Notice } from '../notices/notices';
 import { useServices } from '../use-services';
 import type { PurchaseOutcome, RestoreOutcome } from './service';
 
-const OUTCOMES: Record<PurchaseOutcome | RestoreOutcome, Notice> = {
+export const OUTCOMES: Record<PurchaseOutcome | RestoreOutcome, Notice> = {
   pro: { tone: 'success', title: 'Pro is on', detail: 'Thank you. Enjoy the ride.' },
   cancelled: { tone: 'info', title: 'Purchase cancelled', detail: 'You have not been charged.' },
   refused: {
