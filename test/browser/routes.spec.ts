@@ -117,3 +117,23 @@ test('a ride on a route with a climb and a wrong turn', async ({ app }) => {
   const vibrations = await app.page.evaluate(() => workbench.phone.basics.vibrations.get());
   expect(vibrations.filter((kind) => kind !== 'tap')).toEqual(['warning', 'success']);
 });
+
+test('the Route page shows what remains of the active route', async ({ app, page }) => {
+  const riddenPoints = road(corners('0,0 2000,0'), 20, HILL);
+  await app.open({ ...SUBSCRIBER.memory, 'rider.road': riddenPoints, 'rider.pace': 10 });
+  await app.button('Edit data screens').click();
+  await app.button('Add page').click();
+  await app.button('Add Route').click();
+  await page.waitForURL(/\/pages\/.+/);
+  await page.goto('/');
+  await importGpx(app, GPX);
+  await app.screen.getByRole('checkbox', { name: 'Follow Over the hill' }).click();
+  await startRide(app);
+  await showPage(app, 'Route');
+
+  await app.advance(102);
+  await expect.poll(() => readNumber(app, 'Distance left')).toBeCloseTo(2, 1);
+  expect(await readNumber(app, 'Fountain')).toBeCloseTo(1.5, 1);
+  expect(await readNumber(app, 'Ascent left')).toBeCloseTo(44, -1);
+  expect(await readField(app, 'Arrival')).toMatch(/^\d+:\d\d/);
+});
