@@ -14,6 +14,7 @@ import type { Size } from '@/ui/use-size';
 import { useAtomInView } from '../use-atom-in-view';
 import { useServices } from '../use-services';
 import { fitCamera, toScreen } from './camera';
+import { extendTrace } from './extend-trace';
 import { createLiveOverlaysAtom } from './live-overlays';
 import { MapView } from './map-view';
 import { RiderMark, WaypointNames } from './marks';
@@ -90,9 +91,14 @@ function useLiveMap(inView: boolean) {
   const { recorder, routes } = useServices();
   const { colors } = useTheme();
   const liveMapAtom = useMemo(() => {
-    const overlaysAtom = createLiveOverlaysAtom(recorder.traceAtom, routes.activeRouteAtom, colors);
+    const traceAtom = atom((get) =>
+      get(recorder.stateAtom) === 'recording'
+        ? extendTrace(get(recorder.traceAtom), get(recorder.gpsAtom).position)
+        : get(recorder.traceAtom),
+    );
+    const overlaysAtom = createLiveOverlaysAtom(traceAtom, routes.activeRouteAtom, colors);
     return atom((get) => {
-      const { done, tail } = get(recorder.traceAtom);
+      const { done, tail } = get(traceAtom);
       const recent = [...(done.at(-1) ?? []), ...tail];
       return {
         overlays: get(overlaysAtom),
