@@ -4,8 +4,6 @@ import type { InboxFile, WatchLibraries } from '@/platform/watch/watch-link';
 import { createKnob } from '../memory';
 import type { World } from '../world';
 
-export type Session = ReturnType<typeof createSession>;
-
 /** The phone's end of WatchConnectivity. A stand-in watch or a test drives the other end. */
 export function createSession(world: World) {
   const paired = world.remember('watch.paired', false);

@@ -175,7 +175,7 @@ export class WatchModel {
   }
 
   private openJournal(rideId: string, owner: Owner): void {
-    // A watch takes its time from the phone.
+    // The watch's wall clock is synchronized with the phone's.
     const clockOffsetMs = this.world.clockShiftMs.get();
     const now = new Date(this.world.clock.nowMs() + clockOffsetMs);
     const header = {

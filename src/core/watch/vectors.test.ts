@@ -4,11 +4,13 @@ import initialSetup from '@test/watch/initial-setup.json';
 import vectors from '@test/watch/vectors.json';
 import { createRideEngine } from '../engine/engine';
 import { readSlot } from '../fields/reading';
-import { METRES_PER_DEGREE } from '../geo/position';
 import { emptySample } from '../ride/log';
 import { defaultSettings } from '../settings';
 
 // test/watch/CoreTests/VectorTests.swift runs the same fixtures against the watch's code.
+
+/** The same literal as in VectorTests.swift, so that both sides get identical coordinates. */
+const METRES_PER_DEGREE = 111_194.93;
 
 /** Rides north from latitude 0 at an altitude of 500 m, with one sample a second. */
 function replaySteps(steps, settings) {

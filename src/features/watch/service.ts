@@ -1,4 +1,4 @@
-import { atom, type Atom, type PrimitiveAtom } from 'jotai/vanilla';
+import { atom, type PrimitiveAtom } from 'jotai/vanilla';
 import { createSerialQueue } from '@/core/serial-queue';
 import { decodeJson, syncSchema, type Sync } from '@/core/watch/protocol';
 import { loadAcknowledgements } from './acknowledgements';
@@ -14,7 +14,6 @@ import { startValuesPublisher } from './values-publisher';
 
 export interface WatchService {
   available: boolean;
-  pairedAtom: Atom<boolean>;
   /** Resolves when the watch has delivered the ride's readings, or two minutes after its end. */
   readingsSettled(rideId: string): Promise<void>;
   /** A watch message can finish a ride, so call this after every `withEachFinishedRide`. */
@@ -28,7 +27,6 @@ export async function createWatchService(deps: WatchDeps): Promise<WatchService>
   const connection = link && (await connectWatch(deps, link, pairedAtom, pendingReadings));
   return {
     available: link !== null,
-    pairedAtom,
     readingsSettled: pendingReadings.waitUntilComplete,
     startSync: () => connection?.startSync(),
   };

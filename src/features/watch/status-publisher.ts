@@ -17,7 +17,7 @@ export function startStatusPublisher(context: WatchContext) {
   );
 
   function getNotice(get: Getter): string | undefined {
-    // iOS may refuse GPS to an app that was woken from the wrist, until the app is opened.
+    // iOS may deny location updates that start in the background, until the app is opened.
     const timerTimeS = get(recorder.liveAtom)?.ride.timerTimeS ?? 0;
     const isFixOverdue =
       timerTimeS > FIRST_FIX_TIMEOUT_S && get(recorder.gpsAtom).position === null;

@@ -14,7 +14,7 @@ export function startValuesPublisher(context: WatchContext) {
       if (!ride || !get(context.reachableAtom)) return null;
       const values: Record<string, WatchValue> = {};
       for (const slot of get(pages.watchAtom).flatMap(({ slots }) => slots)) {
-        // The watch reads its own rings: a locked phone cannot.
+        // The watch queries the rings itself, because HealthKit is unreadable on a locked phone.
         if (slot.fieldType === 'activityRings') continue;
         const { label, text, unit, zone } = get(pages.readingAtom(slot));
         values[getSlotKey(slot)] = { label, text, unit, zone: zone?.number };
