@@ -70,6 +70,7 @@ export function TracePicker({ phone, services }: PanelProps) {
         <input
           type="file"
           accept=".csv"
+          style={{ width: 180 }}
           onChange={({ target }) => {
             if (target.files?.[0]) void load(target.files[0]);
             target.value = '';
