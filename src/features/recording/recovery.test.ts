@@ -71,6 +71,14 @@ test('a recovered ride shows a warning until it is resumed', async () => {
   expect(getWarningTitle(app)).toBeUndefined();
 });
 
+test('a recovered ride does not keep showing the speed at the kill', async () => {
+  const ride = await startScriptedRide();
+  await ride.play(30, createFullSample);
+  const app = await ride.relaunch();
+  await ride.play(12);
+  expect((await liveRide(app)).now.speedMps).toBeFalsy();
+});
+
 test('three hours between a kill and a relaunch add no timer time and no splits', async () => {
   const ride = await startScriptedRide({ memory: { subscription: 'active' } });
   await ride.app.settings.update({ autoSegment: { mode: 'time', value: 600 } });

@@ -1,6 +1,6 @@
 import { and, count, desc, eq, getTableColumns, gte, ne, sql } from 'drizzle-orm';
 import type { Lines } from '@/core/geo/position';
-import type { FinishedRide, Ride, RideResult, TrackPoint } from '@/core/ride/ride';
+import type { FinishedRide, Ride, RideResult } from '@/core/ride/ride';
 import type { Queries } from '../database';
 import { rideResults, rides, trackChunks } from '../schema/rides';
 import { linesFormat, profileFormat, trackFormat } from './formats';
