@@ -24,5 +24,5 @@ export default defineConfig({
   },
   webServer: runningUrl
     ? undefined
-    : { command: `npx tsx dev/serve-export.ts ${port}`, port, timeout: 900_000 },
+    : { command: `npx tsx dev/serve-export.ts ${port}`, cwd: __dirname, port, timeout: 900_000 },
 });
