@@ -31,6 +31,17 @@ describe.each([
     '3500 2c01 64 aabb 010203f4 0506 0102 0304',
     { powerW: 300, wheel: { ...WHEEL, ticksPerSecond: 2048 }, crank: CRANK },
   ],
+  ['power with extreme forces', 'power', '4000 2c01 9001 ecff', { powerW: 300 }],
+  ['power with extreme torques', 'power', '8000 2c01 0008 c0ff', { powerW: 300 }],
+  ['power with extreme angles', 'power', '0001 2c01 5ae010', { powerW: 300 }],
+  ['power with the top dead spot', 'power', '0002 2c01 0a00', { powerW: 300 }],
+  ['power with the bottom dead spot', 'power', '0004 2c01 be00', { powerW: 300 }],
+  [
+    'power with crank and energy',
+    'power',
+    '2008 2c01 0102 0304 f401',
+    { powerW: 300, crank: CRANK },
+  ],
 ] as const)('%s packet', (_name, profile, hex, expected) => {
   const bytes = parseHex(hex);
 

@@ -82,6 +82,12 @@ function readPowerPacket(reader: PacketReader): Packet {
   if (hasBit(flags, 2)) reader.skipBytes(2); // Accumulated torque
   if (hasBit(flags, 4)) packet.wheel = readWheelData(reader, 2048);
   if (hasBit(flags, 5)) packet.crank = readCrankData(reader);
+  if (hasBit(flags, 6)) reader.skipBytes(4); // Extreme force magnitudes
+  if (hasBit(flags, 7)) reader.skipBytes(4); // Extreme torque magnitudes
+  if (hasBit(flags, 8)) reader.skipBytes(3); // Extreme angles
+  if (hasBit(flags, 9)) reader.skipBytes(2); // Top dead spot angle
+  if (hasBit(flags, 10)) reader.skipBytes(2); // Bottom dead spot angle
+  if (hasBit(flags, 11)) reader.skipBytes(2); // Accumulated energy
   return packet;
 }
 
