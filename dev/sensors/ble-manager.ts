@@ -29,14 +29,16 @@ export function createBleManagerStandIn(world: World, os: PhoneOs, sensors: Simu
   const poweredOn = world.remember('bluetooth.poweredOn', true);
   const fault = world.remember<BluetoothFault>('bluetooth.fault', 'none');
   const batteryPercent = world.remember('sensors.batteryPercent', 80);
+  const packetRateHz = world.remember('sensors.packetRateHz', 1);
   /** Pending and connected links. iOS restores them after a kill. */
   const openLinkIds = world.remember<SensorId[]>('bluetooth.openLinkIds', []);
   /** Sensors that another app has connected. They do not advertise. */
   const systemConnectedIds = createKnob<SensorId[]>([]);
   const isScanning = createKnob(false);
   const links = sensors.map((sensor) =>
-    createSimulatedLink({ os, clock, events, fault, batteryPercent }, sensor),
+    createSimulatedLink({ os, clock, events, fault, batteryPercent, packetRateHz }, sensor),
   );
+  const cachedIds = new Set<SensorId>();
   let cancelScanTimer: Cancel | undefined;
   let isDiscovering = false;
 
@@ -100,6 +102,7 @@ export function createBleManagerStandIn(world: World, os: PhoneOs, sensors: Simu
     checkState: async () => emitState(),
     async scan({ serviceUUIDs = [], seconds } = {}) {
       if (!poweredOn.get()) return waitForever();
+      cachedIds.clear();
       isScanning.set(true);
       const endMs = clock.steadyMs() + (seconds || Infinity) * 1000;
       cancelScanTimer = clock.after(ADVERTISING_INTERVAL_MS, () =>
@@ -107,10 +110,15 @@ export function createBleManagerStandIn(world: World, os: PhoneOs, sensors: Simu
       );
     },
     stopScan: async () => stopScan(0),
-    getConnectedPeripherals: async (serviceUuids = []) =>
-      filterSensors(systemConnectedIds.get())
-        .filter((sensor) => serviceUuids.includes(getServiceUuid(sensor)))
-        .map(describePeripheral),
+    async getConnectedPeripherals(serviceUuids = []) {
+      const connected = filterSensors(systemConnectedIds.get()).filter((sensor) =>
+        serviceUuids.includes(getServiceUuid(sensor)),
+      );
+      // The iOS library returns only the peripherals that it had cached before this call.
+      const cached = connected.filter(({ id }) => cachedIds.has(id));
+      for (const { id } of connected) cachedIds.add(id);
+      return cached.map(describePeripheral);
+    },
     connect: (sensorId, options) =>
       poweredOn.get() ? getLink(sensorId).openLink(options?.autoconnect ?? false) : waitForever(),
     async disconnect(sensorId) {
@@ -157,6 +165,7 @@ export function createBleManagerStandIn(world: World, os: PhoneOs, sensors: Simu
     poweredOn,
     fault,
     batteryPercent,
+    packetRateHz,
     systemConnectedIds,
     openLinkIds,
     isScanning,

@@ -32,6 +32,11 @@ export function SensorsPanel({ phone: { sensors, recording } }: PanelProps) {
         options={{ Natural: 'natural', '200 W': 200, '350 W': 350, Coasting: 0 }}
       />
       <Choice
+        label="Packet rate"
+        knob={sensors.packetRateHz}
+        options={{ '1 Hz': 1, '2 Hz': 2, '4 Hz': 4 }}
+      />
+      <Choice
         label="Sensor batteries"
         knob={sensors.batteryPercent}
         options={{ '80%': 80, '10%': 10 }}

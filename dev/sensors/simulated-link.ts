@@ -7,7 +7,6 @@ import { createKnob, type Knob } from '../memory';
 import type { SimulatedSensor } from './simulated-sensor';
 
 const CONNECT_DELAY_MS = 400;
-const PACKET_INTERVAL_MS = 1000;
 const ANDROID_DIRECT_CONNECT_TIMEOUT_MS = 30_000;
 
 export type BluetoothFault = 'none' | 'scan' | 'connect' | 'discovery' | 'truncatedPackets';
@@ -18,11 +17,12 @@ export interface LinkEnvironment {
   events: Emitter<BleEvents>;
   fault: Knob<BluetoothFault>;
   batteryPercent: Knob<number>;
+  packetRateHz: Knob<number>;
 }
 
 /** The OS's link to one sensor. Like the library, it rejects with strings. */
 export function createSimulatedLink(environment: LinkEnvironment, sensor: SimulatedSensor) {
-  const { os, clock, events, fault, batteryPercent } = environment;
+  const { os, clock, events, fault, batteryPercent, packetRateHz } = environment;
   const state = createKnob<'disconnected' | 'pending' | 'connected'>('disconnected');
   let cleanups: Cancel[] = [];
 
@@ -72,7 +72,7 @@ export function createSimulatedLink(environment: LinkEnvironment, sensor: Simula
       }),
     notifyMeasurements() {
       function sendPacket() {
-        cancelPacket = clock.after(PACKET_INTERVAL_MS, sendPacket);
+        cancelPacket = clock.after(1000 / packetRateHz.get(), sendPacket);
         const packet = sensor.createPacket();
         const isTruncated = fault.get() === 'truncatedPackets';
         emitValue(GATT_UUIDS[sensor.profile], isTruncated ? packet.slice(0, -1) : packet);

@@ -28,8 +28,12 @@ test('the first packet only sets the baseline', () => {
 });
 
 describe('repeated counters', () => {
-  test('keep the cadence between two slow revolutions', () => {
-    expect(decodeLast('crank', [0, 0, 0], [2, 1, 2048], [3, 1, 2048])).toEqual({ cadenceRpm: 30 });
+  test('give no value between two slow revolutions', () => {
+    expect(decodeLast('crank', [0, 0, 0], [2, 1, 2048], [3, 1, 2048])).toEqual({});
+  });
+
+  test('do not affect the rate of the next slow revolution', () => {
+    expect(decodeLast('crank', [0, 0, 0], [1, 0, 0], [2, 1, 2048])).toEqual({ cadenceRpm: 30 });
   });
 
   test('give cadence 0 within 3 s', () => {
@@ -42,7 +46,7 @@ describe('repeated counters', () => {
   });
 
   test('an unchanged event time means no new revolution', () => {
-    expect(decodeLast('wheel', [0, 0, 0], [1, 4, 1024], [2, 5, 1024])?.wheelM).toBe(0);
+    expect(decodeLast('wheel', [0, 0, 0], [1, 4, 1024], [2, 5, 1024])).toEqual({});
   });
 });
 
@@ -82,6 +86,14 @@ test('rolling backwards adds no distance', () => {
 
 test('the first revolution after a stop does not average the stop into the cadence', () => {
   expect(decodeLast('crank', [0, 0, 0], [20, 1, 20_480])).toEqual({ cadenceRpm: 0 });
+});
+
+test('two revolutions after a short stop do not average the stop into the cadence', () => {
+  expect(decodeLast('crank', [0, 0, 0], [2, 0, 0], [3, 2, 3277])).toEqual({});
+});
+
+test('a sensor that notifies every 3 s gives its cadence', () => {
+  expect(decodeLast('crank', [0, 0, 0], [3, 4, 3072])).toEqual({ cadenceRpm: 80 });
 });
 
 test.each([

@@ -17,7 +17,7 @@ const COUNTER_LIMITS = {
 interface Rotation {
   /** Revolutions since the previous result. */
   revolutions: number;
-  /** Null until two events have been timed. */
+  /** Null if this packet does not determine a rate. Consumers hold the previous one. */
   rateHz: number | null;
 }
 
@@ -28,25 +28,32 @@ function subtractModulo(value: number, previous: number, modulus: number): numbe
 /** Converts a sensor's cumulative, wrapping counters into revolutions and a rate. */
 export function createRevolutionCounter(kind: keyof typeof COUNTER_LIMITS) {
   const { countModulus, maxRateHz } = COUNTER_LIMITS[kind];
-  let baseline: { data: RevolutionData; receivedMs: number } | null = null;
-  let rateHz: number | null = null;
+  let baseline: { data: RevolutionData; receivedMs: number; wasRepeated: boolean } | null = null;
 
   return function countRevolutions(data: RevolutionData, receivedMs: number): Rotation {
-    baseline ??= { data, receivedMs };
+    if (!baseline) {
+      baseline = { data, receivedMs, wasRepeated: false };
+      return { revolutions: 0, rateHz: null };
+    }
     const gapMs = receivedMs - baseline.receivedMs;
     const revolutions = subtractModulo(data.count, baseline.data.count, countModulus);
     const ticks = subtractModulo(data.eventTicks, baseline.data.eventTicks, TICK_MODULUS);
 
     if (revolutions === 0 || ticks === 0) {
-      if (gapMs >= STOP_TIMEOUT_MS) rateHz = 0;
-      return { revolutions: 0, rateHz };
+      baseline.wasRepeated = true;
+      return { revolutions: 0, rateHz: gapMs >= STOP_TIMEOUT_MS ? 0 : null };
     }
 
-    baseline = { data, receivedMs };
+    const intervalMs = (ticks * 1000) / data.ticksPerSecond;
+    const measuredHz = (revolutions * 1000) / intervalMs;
+    // A mean over an interval that includes a stop is a rate that the rider never had.
+    const includesStop = baseline.wasRepeated && intervalMs > STOP_TIMEOUT_MS;
     const isCounterReset = revolutions > (maxRateHz * (gapMs + ARRIVAL_JITTER_MS)) / 1000;
-    const measuredHz = (revolutions * data.ticksPerSecond) / ticks;
-    if (isCounterReset || gapMs > MAX_TIMED_GAP_MS || measuredHz > maxRateHz) rateHz = null;
-    else rateHz = measuredHz < MIN_RATE_HZ ? 0 : measuredHz;
-    return { revolutions: isCounterReset ? 0 : revolutions, rateHz };
+    baseline = { data, receivedMs, wasRepeated: false };
+
+    if (isCounterReset) return { revolutions: 0, rateHz: null };
+    if (gapMs > MAX_TIMED_GAP_MS || measuredHz > maxRateHz) return { revolutions, rateHz: null };
+    if (measuredHz < MIN_RATE_HZ) return { revolutions, rateHz: 0 };
+    return { revolutions, rateHz: includesStop ? null : measuredHz };
   };
 }

@@ -29,8 +29,12 @@ test('a zero from the selected source is passed on', () => {
   expect(selectLast([0, 'A', { powerW: 200 }], [1, 'A', { powerW: 0 }])).toEqual({ powerW: 0 });
 });
 
-test('the next source is selected after 3 s without a value', () => {
-  expect(selectLast([0, 'A', { hr: 150 }], [3, 'B', { hr: 148 }])).toEqual({ hr: 148 });
+test('a source stays selected between two revolutions at walking pace', () => {
+  expect(selectLast([0, 'A', { wheelM: 2 }], [3, 'B', { wheelM: 2 }])).toEqual({});
+});
+
+test('the next source is selected after 4 s without a value', () => {
+  expect(selectLast([0, 'A', { hr: 150 }], [4, 'B', { hr: 148 }])).toEqual({ hr: 148 });
 });
 
 test('a returning wheel sensor does not repeat the distance that another one reported', () => {

@@ -1,7 +1,10 @@
 import { SENSOR_METRICS, type Measurement, type SensorMetric } from './profiles';
 
-/** A source is active for a metric for this long after its last non-zero value. */
-const ACTIVE_TIMEOUT_MS = 3000;
+/**
+ * A source is active for a metric for this long after its last non-zero value. At walking pace, a
+ * 1 Hz sensor's values are up to 3 s apart.
+ */
+const ACTIVE_TIMEOUT_MS = 4000;
 
 /**
  * Selects one source per metric, so that two wheel sensors do not double the distance and an idle

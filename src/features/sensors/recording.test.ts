@@ -189,7 +189,48 @@ describe('a wheel sensor on a trainer', () => {
     await advanceSeconds(30);
     hardware.devices.speed.inRange.set(true);
     await advanceSeconds(30);
-    expect((await finishRide(app)).totals.distanceM).toBeLessThanOrEqual(1200);
+    // The first 30 s after Resume share one counter difference with the pause, and are excluded.
+    await expectDistance(app, 900, 20);
+  });
+});
+
+describe.each([1, 2, 4])('with %i packets a second', (packetRateHz) => {
+  const startRideAt = (speedMps: number) =>
+    startTrainerRide(['trainer'], {
+      'sensors.packetRateHz': packetRateHz,
+      'sensors.trainerSpeedMps': speedMps,
+    });
+
+  async function rideForOneMinuteAndStop() {
+    const { app, hardware, advanceSeconds } = await startRideAt(10);
+    await advanceSeconds(60);
+    hardware.trainerSpeedMps.set(0);
+    await advanceSeconds(3);
+    return app;
+  }
+
+  test('speed and cadence fall to 0 within 3 s of a stop', async () => {
+    const { now } = await liveRide(await rideForOneMinuteAndStop());
+    expect(now).toMatchObject({ speedMps: 0, cadenceRpm: 0 });
+  });
+
+  test('the seconds before a stop is detected are not moving time', async () => {
+    const { totals } = await finishRide(await rideForOneMinuteAndStop());
+    expect(totals.movingTimeS).toBe(60);
+  });
+
+  test('a stop does not lower the average cadence', async () => {
+    const { totals } = await finishRide(await rideForOneMinuteAndStop());
+    expect(totals.avgCadenceRpm).toBe(90);
+  });
+
+  test('walking pace gives a constant speed between revolutions', async () => {
+    const { app, advanceSeconds } = await startRideAt(1);
+    await advanceSeconds(5);
+    for (let second = 0; second < 30; second++) {
+      await advanceSeconds(1);
+      expect(getFieldText(app, 'speed')).toBe('3.6');
+    }
   });
 });
 
