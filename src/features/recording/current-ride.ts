@@ -32,15 +32,16 @@ export function createCurrentRide(
     });
   }
 
-  function start(rideId: string) {
-    const now = new Date(clock.nowMs());
-    const utcOffsetMin = 0 - now.getTimezoneOffset();
-    const identity = { id: rideId, startedAt: now.toISOString(), utcOffsetMin };
+  function start(rideId: string, elapsedMs: number) {
+    const zeroAtMs = clock.nowMs() - elapsedMs;
+    const startDate = new Date(zeroAtMs);
+    const utcOffsetMin = 0 - startDate.getTimezoneOffset();
+    const identity = { id: rideId, startedAt: startDate.toISOString(), utcOffsetMin };
     const name = defaultRideName(identity);
     const journal = openJournal(rideId, null);
     journal.change((db) => insertRide(db, { ...identity, name, state: 'recording' }, 'running'));
 
-    ride = runRide(deps, journal, { rideId, zeroAtMs: now.getTime(), startMs: 0, isPaused: false });
+    ride = runRide(deps, journal, { rideId, zeroAtMs, startMs: elapsedMs, isPaused: false });
     stopLoggingSettings = logSettingsChanges(deps, ride, false);
     store.set(statusAtom, {
       identity,

@@ -127,6 +127,29 @@ test.each(['running', 'killed', 'finished'])(
   },
 );
 
+test("a log imported from mid-ride keeps the phone's earlier pause", async () => {
+  const { app, id, play } = await startScriptedRide();
+  await play(30, createGpsSample);
+  await app.recorder.pause();
+  await play(40);
+  await app.recorder.resume();
+  await play(30);
+  await app.recorder.importLog(createIdentity(id), createWatchLog(200).slice(100));
+  expect((await app.rides.get(id))!.totals.timerTimeS).toBe(160);
+});
+
+test('a start with `elapsedMs` backdates the ride', async () => {
+  const { app, play } = await startScriptedRide();
+  await app.recorder.discard();
+  const expectedStartedAt = new Date(app.clock.nowMs() - 12_000).toISOString();
+  await app.recorder.start('watch-ride', 12_000);
+  await play(60);
+  expect((await finishRide(app)).ride).toMatchObject({
+    startedAt: expectedStartedAt,
+    elapsedTimeS: 72,
+  });
+});
+
 test('an imported log does not restore a discarded ride', async () => {
   const { app, id } = await startScriptedRide();
   await app.recorder.discard();

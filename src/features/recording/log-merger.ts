@@ -9,7 +9,8 @@ const SAME_LAP_MS = 2000;
 
 /**
  * Makes one log of entries from several sources, given in time order. Live entries alone pass
- * unchanged. Until `importedUntilMs`, the imported log says where the rider was and when they paused.
+ * unchanged. From its first entry to `importedUntilMs`, the imported log's positions and pauses take
+ * precedence.
  */
 export function createLogMerger(importedUntilMs: number, emit: (entry: LogEntry) => void) {
   let held: { sample: Sample; sources: LogSource[] } | null = null;
@@ -17,6 +18,7 @@ export function createLogMerger(importedUntilMs: number, emit: (entry: LogEntry)
   let lastLap = { tMs: -Infinity, source: 'live' };
   let isPaused = false;
   let isPhonePaused = false;
+  let hasImportStarted = false;
 
   function flush() {
     if (held) emit(held.sample);
@@ -57,13 +59,18 @@ export function createLogMerger(importedUntilMs: number, emit: (entry: LogEntry)
       lastLap = { tMs, source };
     } else if (kind !== 'finish') {
       if (source === 'live') isPhonePaused = kind === 'pause';
-      if (source === 'imported' || tMs > importedUntilMs) setPaused(kind === 'pause', tMs);
+      const isWithinImport = hasImportStarted && tMs <= importedUntilMs;
+      if (source === 'imported' || !isWithinImport) setPaused(kind === 'pause', tMs);
     }
   }
 
   return {
     flush,
     add(source: LogSource, entry: LogEntry) {
+      if (source === 'imported' && !hasImportStarted) {
+        hasImportStarted = true;
+        setPaused(entry.kind === 'pause', entry.tMs);
+      }
       if (entry.tMs > importedUntilMs) setPaused(isPhonePaused, importedUntilMs);
       if (entry.kind === 'sample') addSample(source, entry);
       else if (entry.kind === 'settings') emitEvent(entry);

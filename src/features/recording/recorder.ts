@@ -58,8 +58,8 @@ export interface Recorder {
   /** `split` carries the finished segment. A replay emits nothing. */
   events: Emitter<{ split: SegmentTotals }>;
 
-  /** Whoever starts a ride gives it its id, so the watch passes one. Fails without location. */
-  start(rideId?: string): Promise<void>;
+  /** The watch passes its `rideId` and the `elapsedMs` since Start was pressed. Fails without location. */
+  start(rideId?: string, elapsedMs?: number): Promise<void>;
   pause(): Promise<void>;
   resume(): Promise<void>;
   lap(): Promise<void>;

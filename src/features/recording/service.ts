@@ -76,7 +76,7 @@ export async function createRecorder(deps: Deps): Promise<Recorder> {
     gpsAtom: gps.gpsAtom,
     warningAtom: createWarningAtom(atoms, gps.troubleAtom, permissions.location.statusAtom),
 
-    start: (rideId) =>
+    start: (rideId, elapsedMs = 0) =>
       enqueue(async () => {
         if (current.get()) return;
         if (
@@ -89,7 +89,7 @@ export async function createRecorder(deps: Deps): Promise<Recorder> {
           throw new Error('Location is off for this app. Allow it in Settings.');
         }
         if (rideId && !(await database.read((db) => isUnusedRideId(db, rideId)))) return;
-        await current.start(rideId ?? deps.newId());
+        await current.start(rideId ?? deps.newId(), elapsedMs);
       }),
     pause: command(['recording'], (ride) => setPaused(ride, true)),
     resume: command(['paused'], (ride) => setPaused(ride, false)),
