@@ -1,6 +1,6 @@
 import type { Route } from '@playwright/test';
 import { routeGpx } from '@dev/routes/route-gpx';
-import { corners, road, SUBSCRIBER } from '../support/routes';
+import { at, corners, road, SUBSCRIBER } from '../support/routes';
 import { expect, test, type App } from './app';
 import { countDrawn, mapCamera } from './map';
 import { finishAndSave, pageTitle, readField, showPage, startRide, swipePage } from './ride-steps';
@@ -42,17 +42,34 @@ test('the map follows the rider, before Start too', async ({ app }) => {
   await app.expectAccessible();
 });
 
-test('with an active route, the map page shows the distance left', async ({ app, page }) => {
-  const points = road(corners('0,0 2000,0'));
-  await app.open({ ...SUBSCRIBER.memory, 'rider.road': points, 'rider.pace': 10 });
-  await page.evaluate(
+/** Activates a route of 2 km due east, and puts the rider on `riderCorners` at 10 m/s. */
+async function openWithRoute(app: App, riderCorners: string) {
+  await app.open({
+    ...SUBSCRIBER.memory,
+    'rider.road': road(corners(riderCorners)),
+    'rider.pace': 10,
+  });
+  await app.page.evaluate(
     async (gpx) => {
       const { routes } = await workbench.services;
       workbench.phone.routes.nextFile.set(new File([gpx], 'route.gpx'));
       await routes.setActive((await routes.pickAndImport())!.id);
     },
-    routeGpx('Straight', [points]),
+    routeGpx('Straight', [road(corners('0,0 2000,0'))]),
   );
+}
+
+test('the view of the whole route includes a rider who is off it', async ({ app }) => {
+  await openWithRoute(app, '1000,4000 1000,5000');
+  await showPage(app, 'Map');
+  await app.advance(5);
+  await app.button('Show the whole route').click();
+  await expect.poll(async () => (await mapCamera(app))?.lat).toBeCloseTo(at([1000, 2000]).lat, 3);
+  await expect.poll(() => countDrawn(app, 'route')).toBe(1);
+});
+
+test('with an active route, the map page shows the distance left', async ({ app }) => {
+  await openWithRoute(app, '0,0 2000,0');
   await startRide(app);
   await app.advance(45);
   await showPage(app, 'Map');

@@ -29,12 +29,11 @@ export function FollowingMap({ size, inView }: { size: Size; inView: boolean }) 
   const { overlays, route, rider, courseDegrees } = useLiveMap(inView);
   const [zoom, setZoom] = useState(ZOOM.first);
   const [wantsOverview, setWantsOverview] = useState(false);
-  const overview = useMemo(
-    () => route && fitCamera(route.lines.flat(), size, OVERVIEW_INSET_PT),
-    [route, size],
-  );
-  const following = rider !== null && !(wantsOverview && overview);
-  const camera = following ? { lat: rider.lat, lon: rider.lon, zoom } : overview;
+  const following = rider !== null && !(wantsOverview && route);
+  // The overview includes the rider, who needs it most when off the route.
+  const camera = following
+    ? { lat: rider.lat, lon: rider.lon, zoom }
+    : route && fitCamera([...route.lines, rider ? [rider] : []].flat(), size, OVERVIEW_INSET_PT);
   if (!camera) {
     return (
       <Empty
@@ -55,7 +54,7 @@ export function FollowingMap({ size, inView }: { size: Size; inView: boolean }) 
         {route && <WaypointNames waypoints={route.waypoints} camera={camera} size={size} />}
         {rider && <RiderMark at={toScreen(rider, camera, size)} courseDegrees={courseDegrees} />}
       </MapView>
-      {overview && rider && (
+      {route && rider && (
         <View style={[styles.controls, { left: space.md }]}>
           <IconButton
             {...control}

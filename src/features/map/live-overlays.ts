@@ -10,7 +10,7 @@ import type { Overlay, Shapes } from './scene';
 const PIECES_PER_SOURCE = 16;
 const TRACE_PT = 4;
 /** Wider than the trace and its casing, so it still shows where the rider has followed it. */
-const ROUTE_PT = 9;
+const ROUTE_PT = 12;
 
 /** The active route, and the trace over it. Most fixes change only the trace's short tail. */
 export function createLiveOverlaysAtom(
