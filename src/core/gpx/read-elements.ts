@@ -1,3 +1,5 @@
+import { degreesEast } from '../geo/position';
+import { isPlaceholderPosition } from '../route/placeholders';
 import type { RoutePoint, Waypoint } from '../route/route';
 import { unescapeXml } from './read-xml';
 
@@ -51,8 +53,9 @@ export function createGpxCollector() {
     const { lat: latText = '', lon: lonText = '' } = getAttributes();
     const lat = toNumber(latText);
     const lon = toNumber(lonText);
-    if (lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180) {
-      return { lat, lon, altM: null, distanceM: 0 };
+    // A web map's longitudes continue past ±180 beyond the date line.
+    if (lat >= -90 && lat <= 90 && lon >= -360 && lon <= 360) {
+      return { lat, lon: degreesEast(0, lon), altM: null, distanceM: 0 };
     }
     contents.badPosition ??= `lat="${latText.slice(0, 20)}" lon="${lonText.slice(0, 20)}"`;
     return null;
@@ -61,9 +64,17 @@ export function createGpxCollector() {
   function addPoint(getAttributes: GetAttributes): RoutePoint | null {
     const added = readPoint(getAttributes);
     if (!added) return null;
+    const previous = line[line.length - 1];
+    if (previous && isPlaceholderPosition(added, previous)) return null;
+    if (previous && isPlaceholderPosition(previous, added)) discardLine();
     contents.pointCount++;
     if (line.push(added) === 2) paths?.lines.push(line);
     return added;
+  }
+
+  function discardLine() {
+    if (line.length >= 2) paths?.lines.pop();
+    line = [];
   }
 
   function takeAltitude(digits: string) {

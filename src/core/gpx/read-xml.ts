@@ -1,6 +1,6 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
-import { getEncoding } from 'encoding-sniffer/sniffer';
 import { decode } from 'saxen';
+import { detectEncoding } from './detect-encoding';
 
 const SLICE_BYTES = 32_768;
 // XML allows space around an attribute's equals sign, and saxen does not.
@@ -9,7 +9,7 @@ const NUMBERED_CHARACTER = /&#(\d+|x[\da-f]+);/gi;
 
 /** An XML file's text in pieces that end between tags, each with the share of the file read. */
 export function* readXmlPieces(bytes: Uint8Array): Generator<{ xml: string; share: number }> {
-  const decoder = new TextDecoder(getEncoding(bytes, { defaultEncoding: 'utf-8' }));
+  const decoder = new TextDecoder(detectEncoding(bytes));
   let held = '';
   for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
     const end = Math.min(start + SLICE_BYTES, bytes.length);

@@ -9,6 +9,9 @@ import { importRoute, MAX_FILE_BYTES } from './import-route';
 const NAME = 'Über den Paß';
 const LINE = road(corners('0,0 600,0 600,400'), 100, slopes([1000, 2]));
 const CLEAN = routeGpx(NAME, [LINE], [{ ...at([300, 10]), name: 'Café' }]);
+const UNDECLARED = CLEAN.slice(CLEAN.indexOf('<gpx'));
+const AS_ROUTE_POINTS = CLEAN.replace(/<\/?trkseg>/g, '').replaceAll('trk', 'rte');
+const ORIGIN_POINT = '<trkpt lat="0.0" lon="0.0"/>';
 const declaring = (encoding: string) => CLEAN.replace('UTF-8', encoding);
 const inTrack = (xml: string) => CLEAN.replace('<trkseg>', `${xml}<trkseg>`);
 
@@ -31,6 +34,13 @@ test.each<[string, string | Uint8Array]>([
   ['UTF-16', Buffer.from(`\ufeff${declaring('UTF-16')}`, 'utf16le')],
   ['big-endian UTF-16', Buffer.from(`\ufeff${declaring('UTF-16')}`, 'utf16le').swap16()],
   ['Latin-1', Buffer.from(declaring('ISO-8859-1'), 'latin1')],
+  ['UTF-16 with no byte-order mark or declaration', Buffer.from(UNDECLARED, 'utf16le')],
+  ['Latin-1 declared as UTF-8', Buffer.from(CLEAN, 'latin1')],
+  ['Latin-1 with no declaration', Buffer.from(UNDECLARED, 'latin1')],
+  ['UTF-8 declared as Latin-1', declaring('ISO-8859-1')],
+  ['UTF-8 declared as UTF-16', declaring('UTF-16')],
+  ['a declared encoding that has no decoder', declaring('ISO-2022-KR')],
+  ['an HTML charset in a description', inTrack('<desc><![CDATA[<meta charset="latin1">]]></desc>')],
   ['Windows line ends', CLEAN.replaceAll('\n', '\r\n')],
   ['no line ends', CLEAN.replaceAll('\n', '')],
   ['single quotes', CLEAN.replaceAll('"', "'")],
@@ -40,7 +50,14 @@ test.each<[string, string | Uint8Array]>([
   ['an undeclared prefix', CLEAN.replace(/<(\/?)(?=\w)/g, '<$1ns2:')],
   ['its name in CDATA', CLEAN.replace(NAME, `<![CDATA[${NAME}]]>`)],
   ['numbered characters', CLEAN.replace('Ü', '&#220;').replace('ß', '&#xDF;')],
-  ['route points', CLEAN.replace(/<\/?trkseg>/g, '').replaceAll('trk', 'rte')],
+  ['route points', AS_ROUTE_POINTS],
+  [
+    'route points and a track of zero length',
+    AS_ROUTE_POINTS.replace('</gpx>', `<trk>${'<trkpt lat="1" lon="1"/>'.repeat(2)}</trk></gpx>`),
+  ],
+  ['its name only on the route beside the track', CLEAN.replace(/<trk>(.*)/, '<rte>$1</rte><trk>')],
+  ['first points at 0° N 0° E', CLEAN.replace('<trkseg>', `<trkseg>${ORIGIN_POINT.repeat(3)}`)],
+  ['a later point at 0° N 0° E', CLEAN.replace('</trkpt>', `</trkpt>${ORIGIN_POINT}`)],
   [
     'turns beside the track',
     CLEAN.replace('<trk>', '<rte><rtept lat="1" lon="1"/><rtept lat="2" lon="2"/></rte><trk>'),
@@ -90,6 +107,27 @@ test.each(['<ele></ele>', '<ele/>', '<ele>-32768</ele>', '<ele>NaN</ele>'])(
     expect(route).toMatchObject({ ascentM: null, profile: null, climbs: [] });
   },
 );
+
+test.each([
+  { where: 'start', fromM: 0, toM: 60 },
+  { where: 'middle', fromM: 400, toM: 500 },
+  { where: 'end', fromM: 940, toM: 1000 },
+])('altitudes of 0 at the $where of a road at 400 m are missing values', async ({ fromM, toM }) => {
+  const getAltitudeM = (alongM: number) => (alongM >= fromM && alongM <= toM ? 0 : 400);
+  const route = await plan([road(corners('0,0 1000,0'), 20, getAltitudeM)]);
+  expect(new Set(route.profile!.altsM)).toEqual(new Set([400]));
+});
+
+test('altitudes of 0 on a road that climbs from sea level are kept', async () => {
+  const getAltitudeM = (alongM: number) => Math.max(0, alongM - 3000) * 0.1;
+  const route = await plan([road(corners('0,0 4000,0'), 500, getAltitudeM)]);
+  expect(route.ascentM).toBeCloseTo(100, 0);
+});
+
+test('longitudes past 180 are wrapped, not dropped', async () => {
+  const route = await plan([[179.98, 179.99, 180.01].map((lon) => ({ lat: -16.8, lon }))]);
+  expect(route.lines.flat().map(({ lon }) => lon)).toEqual([179.98, 179.99, -179.99]);
+});
 
 test('a Garmin route follows the road between its route points', async () => {
   const route = await importFile(`<gpx><rte>

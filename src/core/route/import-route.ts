@@ -2,14 +2,15 @@ import FlatQueue from 'flatqueue';
 import { distanceBetweenM, type Lines, type Position } from '../geo/position';
 import { simplifyInSlices } from '../geo/simplify';
 import { NoRouteError, readGpx } from '../gpx/read';
-import { tidyName, type GpxContents } from '../gpx/read-elements';
+import { tidyName, type GpxContents, type Paths } from '../gpx/read-elements';
 import { runInSlices, type Sliced } from '../slices';
+import { clearPlaceholderAltitudes } from './placeholders';
 import { surveyHills } from './profile';
 import type { PlannedRoute, RoutePoint } from './route';
 import { findVisits } from './visits';
 
 export const MAX_FILE_BYTES = 10 * 1024 * 1024;
-const MAX_POINTS = 5000;
+export const MAX_POINTS = 5000;
 /** Each line keeps its two ends, so this leaves most of the points for the shape. */
 const MAX_LINES = 1000;
 const OUTLINE = { points: 80, lines: 12 };
@@ -37,10 +38,8 @@ export async function importRoute(
 
 function* buildRoute(bytes: Uint8Array, fileName: string): Sliced<ImportedRoute> {
   const gpx = yield* readGpx(bytes);
-  // Where a file has both, the track is the road and the route only its turns.
-  const paths = gpx.tracks.lines.length > 0 ? gpx.tracks : gpx.routes;
-  const distanceM = yield* measure(paths.lines);
-  if (distanceM === 0) throw new NoRouteError(explainEmptiness(gpx));
+  const { paths, distanceM } = yield* selectPaths(gpx);
+  yield* clearPlaceholderAltitudes(paths.lines);
 
   const fullLines = yield* closeSmallestGaps(paths.lines, MAX_LINES);
   const { profile, climbs } = yield* surveyHills(fullLines, distanceM);
@@ -50,11 +49,7 @@ function* buildRoute(bytes: Uint8Array, fileName: string): Sliced<ImportedRoute>
   const outlined = yield* closeSmallestGaps(lines, OUTLINE.lines);
   const outline = yield* simplifyInSlices(outlined, OUTLINE.points);
   return {
-    // The name of one of several tracks describes only a part.
-    name:
-      (paths.names.length === 1 ? paths.names[0] : gpx.name || paths.names[0]) ||
-      tidyName(fileName.replace(/\.gpx$/i, '')) ||
-      'Route',
+    name: selectName(gpx, paths) || tidyName(fileName.replace(/\.gpx$/i, '')) || 'Route',
     distanceM,
     ascentM: profile?.ascentsM.at(-1) ?? null,
     outline: outline.map((line) => line.map(({ lat, lon }) => ({ lat, lon }))),
@@ -64,6 +59,20 @@ function* buildRoute(bytes: Uint8Array, fileName: string): Sliced<ImportedRoute>
     profile,
     climbs,
   };
+}
+
+/** Where a file has both, the track is the road and the route only its turns. */
+function* selectPaths(gpx: GpxContents): Sliced<{ paths: Paths; distanceM: number }> {
+  for (const paths of [gpx.tracks, gpx.routes]) {
+    const distanceM = yield* measure(paths.lines);
+    if (distanceM > 0) return { paths, distanceM };
+  }
+  throw new NoRouteError(explainEmptiness(gpx));
+}
+
+/** The name of one of several tracks describes only a part, so the metadata's name precedes it. */
+function selectName(gpx: GpxContents, { names }: Paths): string | undefined {
+  return names.length === 1 ? names[0] : gpx.name || names[0] || gpx.routes.names[0];
 }
 
 function explainEmptiness({ pointCount, badPosition, waypoints }: GpxContents): string {
