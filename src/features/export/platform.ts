@@ -12,7 +12,7 @@ export interface OutgoingFile {
 }
 
 export interface ShareSheet {
-  /** Writes the file and offers it. Resolves when the sheet closes, whatever the rider chose. */
+  /** Writes the file and opens the share sheet. The file stays until the next call of either method. */
   offer(file: OutgoingFile): Promise<void>;
   /** Deletes any file that an earlier offer left. */
   deleteFiles(): Promise<void>;

@@ -104,6 +104,14 @@ describe('FIT', () => {
     expect(events!.map(({ event_type }) => event_type)).toEqual(['start', 'stop_all']);
   });
 
+  test('holds more than 255 laps', async () => {
+    const lapPresses = Array.from({ length: 299 }, (_, index) => [2 * index + 2, 'lap']);
+    const { fit } = await withRide({ seconds: 600, buttons: Object.fromEntries(lapPresses) });
+    const { laps, sessions } = await fit();
+    expect(laps).toHaveLength(300);
+    expect(sessions).toMatchObject([{ num_laps: 300 }]);
+  });
+
   test('at 22:37 in UTC+10 the timestamp is UTC, and the local one 10 hours later', async () => {
     const { fit } = await withRide({ startedAt: '2027-05-01T12:37:00.900Z', utcOffsetMin: 600 });
     const { activity, sessions } = await fit();
@@ -177,30 +185,33 @@ describe('GPX', () => {
 });
 
 describe('sharing', () => {
-  test('offers the whole file under a safe name, and leaves nothing behind', async () => {
+  test('offers the whole file under a safe name', async () => {
     const { app, id, sheet } = await withRide({ seconds: 2000 });
     await app.rides.update(id, { name: 'A & B <1/2> "☕"' });
     await app.exports.shareRide(id, 'fit');
     expect(sheet.lastShared.get()!.name).toBe('A & B 1 2 ☕.fit');
     expect((await readFit(sheet.lastShared.get()!.bytes)).records).toHaveLength(2001);
-    expect(sheet.cachedFiles.get()).toBeNull();
   });
 
-  test('on Android the file stays until the next one, a deletion or the next launch', async () => {
-    const { device, app, id, sheet } = await withRide();
-    const picture = { title: 'View', format: 'png', bytes: Uint8Array.of(1) } as const;
-    sheet.readsAfterClosing.set(true);
-    await app.exports.shareFile(picture);
+  test('only the latest file stays in the cache, for the receiving app to read', async () => {
+    const { app, id, sheet } = await withRide();
     await app.rides.update(id, { name: 'Loop' });
+    await app.exports.shareRide(id, 'fit');
     await app.exports.shareRide(id, 'gpx');
     expect(sheet.cachedFiles.get()).toEqual(['Loop.gpx']);
+  });
 
+  test('deleting the ride deletes the cached file', async () => {
+    const { device, app, id, sheet } = await withRide();
+    await app.exports.shareRide(id, 'gpx');
     await app.rides.remove(id);
     await device.clock.advance(0);
     expect(sheet.cachedFiles.get()).toBeNull();
+  });
 
-    await app.exports.shareFile(picture);
-    expect(sheet.cachedFiles.get()).toEqual(['View.png']);
+  test('the next launch deletes the cached file', async () => {
+    const { device, app, id } = await withRide();
+    await app.exports.shareRide(id, 'gpx');
     expect((await device.launch()).phone.exports.cachedFiles.get()).toBeNull();
   });
 
