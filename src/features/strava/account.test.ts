@@ -164,6 +164,15 @@ describe('ending the connection', () => {
     expect([server.control().authorized, keychain(relaunched)]).toEqual([false, undefined]);
   });
 
+  test('a token that Strava no longer knows counts as revoked', async () => {
+    const invalidGrant = Response.json({ error: 'invalid_grant' }, { status: 400 });
+    const { app } = await launchConnected({
+      onRequest: async (send, url) => (url.endsWith('/revoke') ? invalidGrant : send()),
+    });
+    expect(await app.strava.disconnect()).toBe(true);
+    expect(keychain(app)).toBeUndefined();
+  });
+
   test('a revocation still owed does not end the next connection', async () => {
     const { device, app, server, wait } = await launchConnected();
     server.control({ fault: 'signInDown' });

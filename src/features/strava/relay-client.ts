@@ -43,7 +43,8 @@ export function createRelayClient(needs: HttpNeeds & Pick<StravaPlatform, 'strav
 
     async revoke(token: string): Promise<void> {
       const reply = await post('revoke', { token });
-      if (reply.status !== 204) throw unavailable(reply);
+      // A token that Strava does not know is already revoked.
+      if (reply.status !== 204 && !isInvalidGrant(reply)) throw unavailable(reply);
     },
   };
 }

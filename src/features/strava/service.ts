@@ -23,8 +23,8 @@ export async function createStravaService(needs: Needs) {
   });
 
   needs.recorder.withEachFinishedRide(async (db, rideId) => {
-    const wanted = store.get(account.connectedAtom) && store.get(needs.settings.atom).autoUpload;
-    if (wanted && store.get(pro.unlockedAtom('strava'))) await enqueueUpload(db, rideId);
+    const isEnabled = store.get(account.connectedAtom) && store.get(needs.settings.atom).autoUpload;
+    if (isEnabled && store.get(pro.unlockedAtom('strava'))) await enqueueUpload(db, rideId);
   });
 
   const rateLimits = await openRateLimits(needs);
