@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { distanceBetweenM } from '@/core/geo/position';
 import { createDevice, type RunningApp } from '@dev/headless/device';
 import { finishRide, liveRide, startRide } from '@test/support/rides';
 import { activateRoute, at, corners, road, slopes, SUBSCRIBER } from '@test/support/routes';
@@ -109,6 +110,16 @@ test('a route chosen on the way home starts from the homeward leg', async () => 
   await rideOn(50);
   expect(guidanceOf(app).remainingM).toEqual(about(1950));
   expect((await finishRide(app)).ride.plannedRouteId).toBe(route.id);
+});
+
+test('a stray last fix before a tunnel raises no alert', async () => {
+  const { app, heard, rideOn } = await setOff('0,0 300,0 300,200');
+  await rideOn(370);
+  app.phone.recording.gpsSignal.set('lost');
+  await rideOn(900);
+  const lastPosition = (await liveRide(app)).now.position!;
+  expect(distanceBetweenM(lastPosition, at([300, 0]))).toBeGreaterThan(50);
+  expect(heard).toEqual([]);
 });
 
 test('leaving the route in a pause raises no alert', async () => {

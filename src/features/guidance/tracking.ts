@@ -1,5 +1,5 @@
 import { atom, type Atom } from 'jotai/vanilla';
-import type { Lines } from '@/core/geo/position';
+import type { Lines, Position } from '@/core/geo/position';
 import { BEFORE_START, createFollower, type Follower, type Place } from '@/core/route/follower';
 import type { PlannedRoute } from '@/core/route/route';
 import type { Basics } from '../basics';
@@ -27,6 +27,7 @@ export function trackProgress(
     get(recorder.liveAtom) ? get(recorder.rideAtom)?.id : null,
   );
   let current: { route: PlannedRoute; follow: Follower } | null = null;
+  let lastPosition: Position | null = null;
 
   function restart() {
     const route = store.get(routes.activeRouteAtom);
@@ -54,6 +55,9 @@ export function trackProgress(
     const from = store.get(followedAtom);
     const position = store.get(recorder.liveAtom)?.now.position;
     if (!current || !from || !position || store.get(recorder.stateAtom) !== 'recording') return;
+    // Without a GPS signal the live position repeats every second. It counts as one fix.
+    if (position.lat === lastPosition?.lat && position.lon === lastPosition.lon) return;
+    lastPosition = position;
     const to = { ...current.follow(position), route: current.route };
     if (to.status === from.status && to.alongM === from.alongM) return;
     store.set(followedAtom, to);

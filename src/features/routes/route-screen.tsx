@@ -18,6 +18,7 @@ import { FittedMap } from '../map/fitted-map';
 import { useAction } from '../notices/use-action';
 import { useSettings } from '../settings/use-settings';
 import { useServices } from '../use-services';
+import { describeMissingData } from './describe';
 import { ClimbList, WaypointList } from './route-lists';
 import { RouteProfile } from './route-profile';
 import { useDeleteRoute, useRoute, useSetActiveRoute } from './route-queries';
@@ -51,9 +52,7 @@ function RouteDetails({ route }: { route: PlannedRoute }) {
   const { lines, waypoints, distanceM, ascentM, profile, climbs } = route;
   return (
     <>
-      <Section
-        note={profile ? undefined : 'The file has no altitudes, so there are no climbs to show.'}
-      >
+      <Section note={describeMissingData(route)}>
         <FittedMap kind="route" lines={lines} waypoints={waypoints} />
         <Block>
           <View style={styles.stats}>
