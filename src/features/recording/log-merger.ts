@@ -1,6 +1,6 @@
 import type { ButtonEvent, LogEntry, Sample } from '@/core/ride/log';
 import type { LogSource } from '@/storage/rides/ride-log';
-import { SAMPLE_INTERVAL_MS } from './sampler';
+import { SAMPLE_INTERVAL_MS, STRAP_GAP_MS } from './sampler';
 
 // The watch is on the rider and the phone may lie at home, so a short gap does not switch back.
 const IMPORTED_FIXES_LEAD_MS = 300_000;
@@ -15,6 +15,7 @@ const SAME_LAP_MS = 2000;
 export function createLogMerger(importedUntilMs: number, emit: (entry: LogEntry) => void) {
   let held: { sample: Sample; sources: LogSource[] } | null = null;
   let lastImportedFixMs = -Infinity;
+  let lastLiveHrMs = -Infinity;
   let lastLap = { tMs: -Infinity, source: 'live' };
   let isPaused = false;
   let isPhonePaused = false;
@@ -36,6 +37,11 @@ export function createLogMerger(importedUntilMs: number, emit: (entry: LogEntry)
   }
 
   function addSample(source: LogSource, sample: Sample) {
+    // Live heart rate can be a strap's, which has priority over the watch's.
+    if (source === 'live' && sample.hr !== null) lastLiveHrMs = sample.tMs;
+    if (source === 'imported' && sample.tMs - lastLiveHrMs <= STRAP_GAP_MS) {
+      sample = { ...sample, hr: null };
+    }
     if (sample.fix && source === 'imported') lastImportedFixMs = sample.tMs;
     else if (source !== 'imported' && isWatchLeading(sample.tMs)) {
       sample = { ...sample, fix: null, pressureHpa: null };

@@ -8,6 +8,7 @@ import {
   type LogSource,
 } from '@/storage/rides/ride-log';
 import type { Basics } from '../basics';
+import { createHeartRateFiller } from './heart-rate-filler';
 import { createLogMerger } from './log-merger';
 import { ENTRIES_PER_SLICE } from './log-writer';
 
@@ -21,10 +22,8 @@ export async function* readLog(deps: Deps, rideId: string, beforeMs: number) {
   const recording = await deps.database.read((db) => readRecording(db, rideId));
   const lateHrAt = await readLateHeartRates(deps, rideId);
   const slice: LogEntry[] = [];
-  const merger = createLogMerger(recording?.importedUntilMs ?? -1, (entry) => {
-    if (entry.kind === 'sample') entry.hr ??= lateHrAt(entry.tMs);
-    slice.push(entry);
-  });
+  const filler = createHeartRateFiller(lateHrAt, (entry) => slice.push(entry));
+  const merger = createLogMerger(recording?.importedUntilMs ?? -1, filler.addEntry);
 
   const waiting: { source: LogSource; entry: LogEntry }[] = [];
   function mergeBefore(tMs: number) {
@@ -50,6 +49,7 @@ export async function* readLog(deps: Deps, rideId: string, beforeMs: number) {
   }
   mergeBefore(beforeMs);
   merger.flush();
+  filler.fillAndFlush();
   yield slice;
 }
 

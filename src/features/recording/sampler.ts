@@ -7,7 +7,7 @@ const SHORTEST_FIX_INTERVAL_MS = 750;
 // After a long sleep, time is made up in longer steps, so that the work stays short.
 const MOST_SAMPLES_AT_ONCE = 300;
 // A strap that skips a second has not gone, and the watch must not flicker in.
-const STRAP_GAP_MS = 3000;
+export const STRAP_GAP_MS = 3000;
 
 export interface Reading extends SensorReading {
   watchHr?: number;
