@@ -4,7 +4,7 @@ export type Cancel = () => void;
 export interface Clock {
   /** The phone's wall clock, in ms since 1970. The rider or the network can move it. */
   nowMs(): number;
-  /** Milliseconds since an arbitrary moment in this process. It never jumps. */
+  /** Monotonic milliseconds since an arbitrary origin, including time with the CPU suspended. */
   steadyMs(): number;
   after(delayMs: number, run: () => void): Cancel;
   /** Lets touches, frames and samples through. Long jobs await it between slices. */

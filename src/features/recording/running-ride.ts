@@ -4,7 +4,6 @@ import { endRecording, setRideState, updateRecording } from '@/storage/rides/rec
 import type { Basics } from '../basics';
 import type { AgedFix } from './fix-ages';
 import type { TimedHeartRate } from './recorder';
-import { createRideClock } from './ride-clock';
 import type { RideJournal } from './ride-journal';
 import { createSampler, SAMPLE_INTERVAL_MS, type Reading } from './sampler';
 
@@ -26,7 +25,8 @@ export function runRide(
   journal: RideJournal,
   { rideId, zeroAtMs, startMs, isPaused }: RideOrigin,
 ) {
-  const rideClock = createRideClock(clock, startMs, store.get(appActiveAtom));
+  const originSteadyMs = clock.steadyMs() - startMs;
+  const getRideTimeMs = () => Math.round(clock.steadyMs() - originSteadyMs);
   const sampler = createSampler(startMs, { onSample: journal.add, onLateSample: journal.addLate });
   let cancelDeadline: Cancel | null = null;
   let pausedAtMs = -1;
@@ -35,7 +35,7 @@ export function runRide(
   /** Every input passes through here. */
   function handle(input: (nowMs: number) => void) {
     if (isStopped) return;
-    const nowMs = rideClock.nowMs();
+    const nowMs = getRideTimeMs();
     followWallClock(nowMs);
     input(nowMs);
     setDeadline(nowMs);
@@ -84,10 +84,7 @@ export function runRide(
     return committed;
   }
 
-  const stopWatchingScreen = store.sub(appActiveAtom, () => {
-    rideClock.setOnScreen(store.get(appActiveAtom));
-    handle(passTime);
-  });
+  const stopWatchingScreen = store.sub(appActiveAtom, () => handle(passTime));
   setDeadline(startMs);
 
   function stop() {
@@ -98,14 +95,14 @@ export function runRide(
   }
 
   const stored = async () =>
-    isPaused || isStopped ? undefined : journal.storedUntil(rideClock.nowMs());
+    isPaused || isStopped ? undefined : journal.storedUntil(getRideTimeMs());
 
   return {
     rideId,
     journal,
     stop,
     stored,
-    nowMs: rideClock.nowMs,
+    nowMs: getRideTimeMs,
     press: (kind: 'pause' | 'resume' | 'lap') => logEvent({ kind }),
     logSettings: (settings: RideSettings) => logEvent({ kind: 'settings', settings }),
 

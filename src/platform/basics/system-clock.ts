@@ -1,11 +1,17 @@
+import { requireNativeModule } from 'expo';
 import type { Clock } from '@/core/clock';
+import { createBreathe } from './time-slicing';
 
-export const systemClock: Clock = {
+// React Native's `performance.now()` stops while the CPU is suspended.
+const continuousClock = requireNativeModule<{ getElapsedMs(): number }>('ContinuousClock');
+
+const baseClock: Omit<Clock, 'breathe'> = {
   nowMs: () => Date.now(),
-  steadyMs: () => performance.now(),
+  steadyMs: () => continuousClock.getElapsedMs(),
   after(delayMs, run) {
     const timer = setTimeout(run, delayMs);
     return () => clearTimeout(timer);
   },
-  breathe: () => new Promise((resolve) => setTimeout(resolve, 0)),
 };
+
+export const systemClock: Clock = { ...baseClock, breathe: createBreathe(baseClock) };
