@@ -58,7 +58,9 @@ const config: ExpoConfig = {
     ],
     ['expo-sensors', { motionPermission: MOTION_REASON }],
     ['expo-notifications', { icon: './assets/notification.png' }],
-    ['expo-secure-store', { faceIDPermission: false }],
+    // The plugin's backup rules include only shared preferences, which would exclude the database.
+    // The library itself deletes a restored secret that it cannot decrypt.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       '@kingstinct/react-native-healthkit',
       {

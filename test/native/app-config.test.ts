@@ -36,4 +36,10 @@ describe('the Android project', () => {
     );
     expect(manifest).not.toContain('ACCESS_BACKGROUND_LOCATION');
   });
+
+  test('has the default backup rules, which include the database', () => {
+    const manifest = read('android/app/src/main/AndroidManifest.xml');
+    expect(manifest).toContain('android:allowBackup="true"');
+    expect(manifest).not.toMatch(/fullBackupContent|dataExtractionRules/);
+  });
 });
