@@ -36,6 +36,9 @@ test.each(
       .join(''),
     quotes: lines.map((line) => `"${line.replaceAll(',', '","')}"`).join('\n'),
     spaces: lines.join('\n').replaceAll(',', ' , '),
+    semicolons: lines.join('\n').replaceAll(',', ';'),
+    tabs: lines.join('\n').replaceAll(',', '\t'),
+    'an upper-case header': [lines[0]!.toUpperCase(), ...lines.slice(1)].join('\n'),
     'columns in another order': lines.map((line) => line.split(',').reverse().join()).join('\n'),
     'repeated and reordered rows': [lines[0], ...lines.slice(1).reverse(), ...lines.slice(1)].join(
       '\n',

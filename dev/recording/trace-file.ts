@@ -31,8 +31,9 @@ export interface TraceRow {
 
 /** Reads a ride trace (see docs/recording.md). An error names the line and what is wrong with it. */
 export function parseTrace(text: string): TraceRow[] {
+  const delimiter = /[,;\t]/.exec(text)?.[0] ?? ',';
   // The parser takes one kind of line ending for the whole file.
-  const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { delimiter: ',' });
+  const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { delimiter });
   if (errors[0]) throw new Error(`Line ${(errors[0].row ?? 0) + 1}: ${errors[0].message}.`);
 
   // By their text, so that a repeated line counts once.
@@ -45,8 +46,8 @@ export function parseTrace(text: string): TraceRow[] {
       throw new Error(`Line ${index + 1}: ${cause}.`);
     };
     if (!header) {
-      header = cells;
-      const missing = ['t', 'lat', 'lon'].find((column) => !cells.includes(column));
+      header = cells.map((cell) => cell.toLowerCase());
+      const missing = ['t', 'lat', 'lon'].find((column) => !header!.includes(column));
       if (missing) fail(`the header has no "${missing}" column`);
       continue;
     }
@@ -54,7 +55,7 @@ export function parseTrace(text: string): TraceRow[] {
       fail(`it has ${cells.length} cells, and the header ${header.length}`);
     rows.set(
       cells.join(),
-      readRow((column) => cells[header!.indexOf(column)] ?? '', fail),
+      readRow((column) => cells[header!.indexOf(column.toLowerCase())] ?? '', fail),
     );
   }
   const sinceStart = [...rows.values()].filter(({ tMs }) => tMs >= 0);
