@@ -22,6 +22,8 @@ export function createBasicStandIns(world: World, host: Host) {
       };
     },
     newId: () => crypto.randomUUID(),
+    // An unhandled rejection fails the test run.
+    reportError: (error) => void Promise.reject(error),
     vibrate: (kind) => vibrations.set([...vibrations.get(), kind]),
     openUrl,
     openSystemSettings: () => openUrl('app-settings:'),

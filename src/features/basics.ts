@@ -18,6 +18,8 @@ export interface BasicPlatform {
   locale: Locale;
   connectDatabase(): Promise<SqlConnection>;
   newId(): string;
+  /** Logs an error that was caught so that recording can continue. */
+  reportError(error: unknown): void;
   vibrate(kind: 'tap' | 'success' | 'warning'): void;
   openUrl(url: string): Promise<void>;
   openSystemSettings(): Promise<void>;

@@ -1,4 +1,5 @@
-import { atom, createStore } from 'jotai/vanilla';
+import { atom, createStore, type Store } from 'jotai/vanilla';
+import { isolateErrors } from '@/core/isolate-errors';
 import type { BasicPlatform, Basics } from '@/features/basics';
 import type { ExportPlatform } from '@/features/export/platform';
 import { createExportService } from '@/features/export/service';
@@ -30,6 +31,7 @@ import { createVoiceService } from '@/features/voice/service';
 import type { WatchPlatform } from '@/features/watch/platform';
 import { createWatchService } from '@/features/watch/service';
 import { openDatabase } from '@/storage/database';
+import { addStartupTimeouts } from './startup-timeouts';
 
 /** All that the app needs from a phone. An entry point supplies it. */
 export type Platform = BasicPlatform &
@@ -52,7 +54,7 @@ export type Services = Awaited<ReturnType<typeof startServices>>;
  * Each step is handed all that came before, and its own type names the parts that it uses.
  */
 export async function startServices(platform: Platform) {
-  const basics = { ...platform, ...(await openBasics(platform)) };
+  const basics = { ...platform, ...addStartupTimeouts(platform), ...(await openBasics(platform)) };
   const stored = {
     ...basics,
     rides: createRideLibrary(basics),
@@ -88,10 +90,17 @@ export async function startServices(platform: Platform) {
 }
 
 async function openBasics(platform: BasicPlatform): Promise<Omit<Basics, keyof BasicPlatform>> {
-  const store = createStore();
+  const store = createAppStore(platform);
   const appActiveAtom = atom(false);
   platform.watchAppActive((active) => store.set(appActiveAtom, active));
-  const database = await openDatabase(await platform.connectDatabase());
+
+  const openAppDatabase = async () => openDatabase(await platform.connectDatabase());
+  const database = await openAppDatabase().catch(async (error: unknown) => {
+    if (store.get(appActiveAtom)) throw error;
+    // A background launch can precede the first unlock, and the rider later opens the same process.
+    await new Promise<void>((resolve) => store.sub(appActiveAtom, resolve));
+    return openAppDatabase();
+  });
   return {
     store,
     database,
@@ -99,4 +108,13 @@ async function openBasics(platform: BasicPlatform): Promise<Omit<Basics, keyof B
     notices: createNotices(store, appActiveAtom),
     settings: await openSettings(store, database, platform.locale.units),
   };
+}
+
+/** jotai rethrows a listener's exception from `set`, where it would abort the recorder's work. */
+function createAppStore({ reportError }: BasicPlatform): Store {
+  const store = createStore();
+  const subscribe = store.sub;
+  store.sub = (watchedAtom, listener) =>
+    subscribe(watchedAtom, () => isolateErrors(listener, reportError));
+  return store;
 }

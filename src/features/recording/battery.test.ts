@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { createDevice, type RunningApp } from '@dev/headless/device';
+import { liveRide, startRide } from '@test/support/rides';
 import { createFullSample, startScriptedRide } from '@test/support/scripted-ride';
 
 const ALL_OFF = { gps: 'off', barometer: false, keepAwake: false };
@@ -39,6 +40,23 @@ test.each([
   await play(10, createSample);
   commitCount = 0;
   await play(300, createSample);
+  expect(commitCount).toBe(5 * 20);
+});
+
+test('screen off with a watch, Pro and automatic splits, there are 20 transactions a minute', async () => {
+  let commitCount = 0;
+  const device = createDevice({
+    memory: { subscription: 'active', 'watch.paired': true },
+    onSql: (sql) => sql === 'COMMIT' && commitCount++,
+  });
+  const app = await device.launch();
+  await app.settings.update({ autoSegment: { mode: 'time', value: 60 } });
+  await startRide(app);
+  app.phone.world.appActive.set(false);
+  await device.clock.advance(10_000);
+  commitCount = 0;
+  await device.clock.advance(300_000);
+  expect((await liveRide(app)).now.hr).not.toBeNull();
   expect(commitCount).toBe(5 * 20);
 });
 

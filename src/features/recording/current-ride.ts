@@ -1,4 +1,5 @@
 import type { Cancel } from '@/core/clock';
+import { isolateErrors } from '@/core/isolate-errors';
 import { insertRide, listRecordings, setRideState } from '@/storage/rides/recordings';
 import { readLastLiveMs } from '@/storage/rides/ride-log';
 import type { Basics } from '../basics';
@@ -9,7 +10,7 @@ import { defaultRideName } from './ride-name';
 import { logSettingsChanges, type RideSettingsDeps } from './ride-settings';
 import { runRide, type RunningRide } from './running-ride';
 
-export type CurrentRideDeps = Pick<Basics, 'database' | 'clock' | 'appActiveAtom'> &
+export type CurrentRideDeps = Pick<Basics, 'database' | 'clock' | 'appActiveAtom' | 'reportError'> &
   RideSettingsDeps;
 
 /** The place of the one ride that runs: it opens as new or recovered, and shows in the atoms. */
@@ -27,7 +28,8 @@ export function createCurrentRide(
     const isCurrent = () => ride?.rideId === rideId;
     return createRideJournal(deps, rideId, storedUntilMs, {
       onView: (view) => isCurrent() && store.set(viewAtom, view),
-      onSplit: (finished) => isCurrent() && events.emit('split', finished),
+      onSplit: (finished) =>
+        isCurrent() && isolateErrors(() => events.emit('split', finished), deps.reportError),
       onStorage: (failure) => isCurrent() && store.set(storageFailureAtom, failure),
     });
   }
@@ -63,12 +65,10 @@ export function createCurrentRide(
     const { rideId, zeroAtMs, startedAt, utcOffsetMin, plannedRouteId } = recording;
     const lastMs = await database.read((db) => readLastLiveMs(db, rideId));
     const journal = openJournal(rideId, lastMs);
-    const isNewlyCutOff = recording.state === 'recording';
-    const cutOffMs = isNewlyCutOff ? lastMs : recording.cutOffMs;
-    if (isNewlyCutOff) {
-      journal.add({ kind: 'pause', tMs: lastMs });
-      journal.change((db) => setRideState(db, rideId, 'paused', cutOffMs));
-    }
+    const wasRecording = recording.state === 'recording';
+    const cutOffMs = recording.cutOffMs ?? lastMs;
+    if (wasRecording) journal.add({ kind: 'pause', tMs: lastMs });
+    journal.change((db) => setRideState(db, rideId, 'paused', cutOffMs));
 
     const startMs = Math.max(lastMs + 1, clock.nowMs() - zeroAtMs);
     ride = runRide(deps, journal, { rideId, zeroAtMs, startMs, isPaused: true });
@@ -81,7 +81,7 @@ export function createCurrentRide(
       cutOffMs,
     });
     void journal.replay();
-    return isNewlyCutOff;
+    return wasRecording;
   }
 
   return {

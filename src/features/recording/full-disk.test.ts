@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
 import { finishRide, liveRide } from '@test/support/rides';
-import { createFullSample, getWarningTitle, startScriptedRide } from '@test/support/scripted-ride';
+import {
+  createFullSample,
+  getWarningTitle,
+  readTrack,
+  startScriptedRide,
+} from '@test/support/scripted-ride';
 
 test('a warning shows for as long as the disk is full', async () => {
   const { app, play } = await startScriptedRide();
@@ -26,6 +31,19 @@ test('samples and events from a minute with a full disk are stored afterwards', 
   }
   const expected = await recordAndRecover({ isDiskFull: false });
   expect(await recordAndRecover({ isDiskFull: true })).toEqual(expected);
+});
+
+test("samples are stored after SQLite's own SQLITE_FULL, which interrupts an insert", async () => {
+  const ride = await startScriptedRide();
+  // SQLite raises a limit below the current page count to that count.
+  ride.device.sqlite.pragma('max_page_count = 1');
+  await ride.play(300, createFullSample);
+  expect(getWarningTitle(ride.app)).toBe('The ride is not being saved');
+  ride.device.sqlite.pragma('max_page_count = 100000');
+  await ride.play(30, createFullSample);
+
+  await finishRide(await ride.relaunch());
+  expect(await readTrack(ride.app, ride.id)).toHaveLength(330);
 });
 
 test('a finish that cannot be stored is rejected, and recording continues', async () => {

@@ -150,6 +150,16 @@ test('a start with `elapsedMs` backdates the ride', async () => {
   });
 });
 
+test("finishing a recovered ride keeps the watch's entries from after the kill", async () => {
+  const ride = await startScriptedRide();
+  await ride.play(60, createGpsSample);
+  const app = await ride.relaunch();
+  await ride.play(300);
+  const logWithoutFinish = createWatchLog(200).slice(0, -1);
+  await app.recorder.importLog(createIdentity(ride.id), logWithoutFinish);
+  expect((await finishRide(app)).totals.distanceM).toBeCloseTo(1600, -1.5);
+});
+
 test('an imported log does not restore a discarded ride', async () => {
   const { app, id } = await startScriptedRide();
   await app.recorder.discard();

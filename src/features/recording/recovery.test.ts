@@ -104,6 +104,25 @@ test('a killed ride that is finished the next day ends at its last stored sample
   expect((await finishRide(await ride.relaunch())).ride.elapsedTimeS).toBe(60);
 });
 
+test('a ride that is killed while paused and finished the next day ends at the pause', async () => {
+  const ride = await startScriptedRide();
+  await ride.play(60, createFullSample);
+  await ride.app.recorder.pause();
+  ride.device.kill();
+  await ride.device.clock.advance(86_400_000);
+  expect((await finishRide(await ride.relaunch())).ride.elapsedTimeS).toBe(60);
+});
+
+test('a ride that is resumed during its replay explains the missing totals until they load', async () => {
+  const ride = await startScriptedRide();
+  await ride.play(900, createFullSample);
+  const app = await ride.relaunch();
+  await app.recorder.resume();
+  expect(app.store.get(app.recorder.warningAtom)?.detail).toContain('totals');
+  await liveRide(app);
+  expect(app.store.get(app.recorder.warningAtom)).toBeNull();
+});
+
 test('commands issued during the replay of a recovered ride are applied', async () => {
   const ride = await startScriptedRide();
   await ride.play(900, createFullSample);

@@ -2,6 +2,7 @@ import type { Cancel } from '@/core/clock';
 import { createRideSummarizer } from '@/core/engine/summarizer';
 import { messageOf } from '@/core/errors';
 import { simplify } from '@/core/geo/simplify';
+import { isolateErrors } from '@/core/isolate-errors';
 import type { TrackPoint } from '@/core/ride/ride';
 import type { Queries } from '@/storage/database';
 import { writeResult, writeTrackChunks } from '@/storage/rides/finished-rides';
@@ -24,7 +25,9 @@ const MIN_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 600_000;
 
 type FinishWork = (db: Queries, rideId: string) => Promise<void>;
-export type SummariesDeps = Pick<Basics, 'database' | 'clock'> & { rides: RideLibrary };
+export type SummariesDeps = Pick<Basics, 'database' | 'clock' | 'reportError'> & {
+  rides: RideLibrary;
+};
 export type Summaries = ReturnType<typeof createSummaries>;
 
 /** Turns ended logs into finished rides. Until its last transaction, an attempt changes nothing. */
@@ -77,7 +80,8 @@ export function createSummaries(deps: SummariesDeps) {
       await updateRecording(db, rideId, { stage: 'summarized' });
       if (isNew) for (const work of finishWork) await work(db, rideId);
     });
-    if (isStored) rides.events.emit(isNew ? 'added' : 'changed', rideId);
+    if (!isStored) return;
+    isolateErrors(() => rides.events.emit(isNew ? 'added' : 'changed', rideId), deps.reportError);
   }
 
   async function summarizeUntilCurrent(rideId: string) {

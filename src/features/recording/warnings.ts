@@ -6,7 +6,11 @@ import type { RecorderAtoms } from './recorder-atoms';
 
 const CUT_OFF: Warning = {
   title: 'Ride recovered',
-  detail: 'The app was closed while recording. Your ride is safe and paused. Resume to carry on.',
+  detail: 'The app was closed during your ride, which is safe and paused. Resume to carry on.',
+};
+const LOADING_TOTALS: Warning = {
+  title: 'Ride recovered',
+  detail: 'The app was closed during your ride, which is safe. Its totals will show in a moment.',
 };
 const NO_PERMISSION: Warning = {
   title: 'Location is off for this app',
@@ -25,6 +29,7 @@ export function createWarningAtom(
 ): Atom<Warning | null> {
   // Without fixes, only a wheel sensor provides a speed. An indoor ride needs no GPS warning.
   const hasSpeedAtom = atom((get) => typeof get(viewAtom)?.live.now.speedMps === 'number');
+  const hasTotalsAtom = atom((get) => get(viewAtom) !== null);
   return atom((get) => {
     const status = get(statusAtom);
     if (!status) return null;
@@ -35,6 +40,7 @@ export function createWarningAtom(
         detail: `It is kept in memory for now. Free up storage and leave the app running. Cause: ${failure}`,
       };
     }
+    if (!get(hasTotalsAtom)) return LOADING_TOTALS;
     if (status.cutOffMs !== null) return CUT_OFF;
     if (status.activity !== 'recording') return null;
     if (get(permissionAtom) === 'denied') return NO_PERMISSION;

@@ -20,6 +20,7 @@ export function nativeBasicPlatform(): BasicPlatform {
     locale: readLocale(Localization),
     connectDatabase: async () => sqliteConnection(await openDatabaseAsync(DATABASE_FILE)),
     newId: randomUUID,
+    reportError: (error) => console.error(error),
     // A phone that cannot vibrate loses nothing else.
     vibrate: (kind) => void VIBRATIONS[kind]().catch(() => undefined),
     openUrl: (url) => Linking.openURL(url),

@@ -47,13 +47,13 @@ export async function setRideState(
   await updateRecording(db, rideId, { cutOffMs });
 }
 
-/** Asks for a summary. Of two finishes, the phone's and the watch's, the later one counts. */
+/** Requests a summary. The ride ends no earlier than a previous finish or its imported log. */
 export async function endRecording(db: Queries, rideId: string, endMs: number) {
   const recording = await readRecording(db, rideId);
   if (!recording) return;
   await updateRecording(db, rideId, {
     stage: 'ended',
-    endMs: Math.max(endMs, recording.endMs ?? 0),
+    endMs: Math.max(endMs, recording.endMs ?? 0, recording.importedUntilMs ?? 0),
     revision: recording.revision + 1,
   });
 }
