@@ -24,6 +24,12 @@ body > div > div {
 #root {
   display: flex;
   height: 100%;
+  user-select: none;
+}
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+#root div:has(+ [role='switch']) {
+  background-color: #fff !important;
 }
 
 #panels {

@@ -3,9 +3,7 @@ import Bike from 'lucide-react-native/icons/bike';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
-import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { space, touch, useTheme } from '@/ui/theme';
@@ -18,23 +16,17 @@ const TABS = [
   { name: 'settings', title: 'Settings', icon: Settings },
 ];
 
+// React Native maps `tab` to no iOS trait, so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function AppTabs() {
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <Scene>{children}</Scene>}
-      tabBar={(props) => <TabBar {...props} />}
-    >
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {TABS.map(({ name, title }) => (
         <Tabs.Screen key={name} name={name} options={{ title }} />
       ))}
     </Tabs>
   );
-}
-
-/** Keeps a keyboard's focus out of the tabs that lie underneath. */
-function Scene({ children }: { children: ReactNode }) {
-  return <View style={useIsFocused() ? styles.shown : styles.hidden}>{children}</View>;
 }
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -58,7 +50,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={selected}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
@@ -76,8 +68,6 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  shown: { flex: 1 },
-  hidden: { display: 'none' },
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
   tabs: { flexDirection: 'row' },
   tab: {

@@ -90,9 +90,6 @@ interface SwitchRowProps extends Pick<RowProps, 'title' | 'detail' | 'icon'> {
   onChange(on: boolean): void;
 }
 
-// react-native-web names the colour of a thumb that is on separately.
-const WHITE_THUMB = { thumbColor: '#FFFFFF', activeThumbColor: '#FFFFFF' };
-
 export function SwitchRow({ on, onChange, ...row }: SwitchRowProps) {
   const { colors } = useTheme();
   return (
@@ -103,7 +100,7 @@ export function SwitchRow({ on, onChange, ...row }: SwitchRowProps) {
           value={on}
           onValueChange={onChange}
           trackColor={{ true: colors.accent, false: colors.muted }}
-          {...WHITE_THUMB}
+          thumbColor="white"
         />
       </View>
     </Row>

@@ -107,7 +107,7 @@ function ZoneScale({ zone, padding }: { zone: Zone; padding: number }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { overflow: 'hidden', pointerEvents: 'none', userSelect: 'none' },
+  cell: { overflow: 'hidden', pointerEvents: 'none' },
   placed: { position: 'absolute' },
   topRule: { position: 'absolute', width: '100%', height: 1 },
   leftRule: { position: 'absolute', width: 1, height: '100%' },

@@ -12,19 +12,18 @@ interface Props {
   children(showing: boolean): ReactNode;
 }
 
+/** Stays mounted while off screen, so that the map is not reloaded. */
 export function SlidingPage({ paging, index, name, width, children }: Props) {
   const { position, count, turning } = paging;
   const pagesAway = Math.abs(pagesBetween(paging.index, index, count));
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: pagesBetween(position.get(), index, count) * width }],
   }));
-  // Pages stay laid out, so the map need not load again. `inert` keeps a keyboard out of them.
-  const reach = { 'aria-hidden': pagesAway > 0, inert: pagesAway > 0 };
   return (
     <Animated.View
       role="region"
       aria-label={`${name} page`}
-      {...reach}
+      aria-hidden={pagesAway > 0}
       style={[StyleSheet.absoluteFill, slide]}
     >
       {children(pagesAway <= (turning ? 1 : 0))}
