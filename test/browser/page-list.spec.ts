@@ -16,6 +16,26 @@ test('a drag reorders the pages of the Ride screen', async ({ app }) => {
   await expect(pageTitle(app)).toHaveAccessibleName('Hills, page 1 of 5');
 });
 
+test('the list scrolls while a dragged page is held at its bottom edge', async ({ app, page }) => {
+  await app.setWidth(320);
+  await page.evaluate(async () => {
+    const { pages } = await workbench.services;
+    for (const name of ['Sixth', 'Seventh', 'Last']) {
+      await pages.add('phone', { name, kind: 'map', slots: [] });
+    }
+  });
+  await expect(app.button('Last')).toBeAttached();
+  await expect(app.button('Last')).not.toBeInViewport();
+  const edge = (await getDragHandle(app, 'Segment').boundingBox())!;
+
+  await getDragHandle(app, 'Main').hover();
+  await page.mouse.down();
+  await page.mouse.move(edge.x, edge.y, { steps: 8 });
+  await expect(app.text('touch and hold a field')).toBeInViewport();
+  await page.mouse.up();
+  await expect(app.button(/^(Main|Last)$/)).toHaveText([/^Last/, /^Main/]);
+});
+
 test('the Arrange buttons reorder pages', async ({ app }) => {
   await app.button('Arrange').click();
   await app.button('Move Main down').click();

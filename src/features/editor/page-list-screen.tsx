@@ -1,9 +1,10 @@
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { MAX_PAGES, type DataPage, type PageDevice } from '@/core/fields/data-page';
 import { Screen } from '@/ui/screen';
 import { Segmented } from '@/ui/segmented';
-import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
 import { useServices } from '../use-services';
 import { AddPageSheet } from './add-page-sheet';
 import { DeletePageSheet } from './delete-page-sheet';
@@ -24,6 +25,7 @@ export function PageListScreen() {
   return (
     <Screen
       pushed
+      scrolls={false}
       title="Data screens"
       footer={
         <EditorFooter
@@ -39,19 +41,16 @@ export function PageListScreen() {
       }
     >
       {watch.available && (
-        <Segmented<PageDevice>
-          label="Device"
-          options={DEVICES}
-          value={device}
-          onChange={setDevice}
-        />
+        <View style={styles.devicePicker}>
+          <Segmented<PageDevice>
+            label="Device"
+            options={DEVICES}
+            value={device}
+            onChange={setDevice}
+          />
+        </View>
       )}
       <PageList device={device} list={list} arranging={arranging} onDelete={setDeleting} />
-      {device === 'phone' && (
-        <Text variant="caption" color="muted" centered>
-          On the Ride screen, touch and hold any field to change it, even in mid-ride.
-        </Text>
-      )}
       {adding && (
         <AddPageSheet device={device} existingPages={list} onClose={() => setAdding(false)} />
       )}
@@ -59,3 +58,7 @@ export function PageListScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  devicePicker: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+});

@@ -29,21 +29,26 @@ export function SlotGrid({ page: { id, slots }, size, arranging, onChoose }: Pro
     pages.removeSlot(id, index).catch(notices.failure('Could not delete the field'));
 
   /** A page may show a field twice. */
-  function keyOf({ fieldType, scope }: DataSlot, index: number) {
-    const twins = slots
+  function getKey({ fieldType, scope }: DataSlot, index: number) {
+    const duplicates = slots
       .slice(0, index)
       .filter((slot) => slot.fieldType === fieldType && slot.scope === scope);
-    return `${fieldType} ${scope} ${twins.length}`;
+    return `${fieldType} ${scope} ${duplicates.length}`;
   }
 
   return (
-    <Sortable items={slots} keyOf={keyOf} layOut={(order) => layOutPage(order, size)} onMove={move}>
-      {({ item: slot, index, place: cell, drag, lifted }) => (
+    <Sortable
+      items={slots}
+      getKey={getKey}
+      getFrames={(order) => layOutPage(order, size)}
+      onMove={move}
+    >
+      {({ item: slot, index, frame: cell, drag }) => (
         <View style={ground}>
           <GestureDetector gesture={drag}>
             <Touchable
               aria-label={`Slot ${index + 1}: ${slotLabel(slot)}`}
-              onPress={() => lifted || onChoose(index)}
+              onPress={() => onChoose(index)}
             >
               <FieldCell reading={sampleOf(slot)} cell={cell} />
             </Touchable>

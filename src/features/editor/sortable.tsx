@@ -1,74 +1,75 @@
 import { useState, type ReactNode } from 'react';
 import type { PanGesture } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 import type { Point } from '@/core/geo/fit-to-box';
 import { clamp } from '@/core/math';
 import { moved } from '@/core/moved';
 import { useServices } from '../use-services';
 import { Draggable, type Frame } from './draggable';
 
-interface Sorted<Item, Place> {
+interface SortableItem<Item, ItemFrame> {
   item: Item;
   index: number;
-  place: Place;
-  /** For a `GestureDetector` around whatever the item is dragged by. */
+  frame: ItemFrame;
+  /** For a `GestureDetector` around the item's drag handle. */
   drag: PanGesture;
-  lifted: boolean;
 }
 
-interface Props<Item, Place> {
+interface Props<Item, ItemFrame> {
   items: readonly Item[];
-  keyOf(item: Item, index: number): string;
-  layOut(items: readonly Item[]): Place[];
-  upAndDownOnly?: boolean;
-  /** Items stay as they were dropped until this settles. */
+  getKey(item: Item, index: number): string;
+  getFrames(items: readonly Item[]): ItemFrame[];
+  scrollOffset?: SharedValue<number>;
+  /** Called when a drag starts, and whenever the index at which it would drop changes. */
+  onTargetChange?(index: number): void;
+  /** Items keep the dropped order until this settles. */
   onMove(from: number, to: number): Promise<void>;
-  children(sorted: Sorted<Item, Place>): ReactNode;
+  children(item: SortableItem<Item, ItemFrame>): ReactNode;
 }
 
-/** Items at set places in their parent, a list or a grid, that make way for the one being dragged. */
-export function Sortable<Item, Place extends Frame>(props: Props<Item, Place>) {
-  const { items, keyOf, layOut, upAndDownOnly, onMove, children } = props;
+/** A list or grid of absolutely positioned items that a drag reorders. */
+export function Sortable<Item, ItemFrame extends Frame>(props: Props<Item, ItemFrame>) {
+  const { items, getKey, getFrames, scrollOffset, onTargetChange, onMove, children } = props;
   const { vibrate } = useServices();
-  const [latest, setMove] = useState<{ items: readonly Item[]; from: number; to: number }>();
-  const move = latest?.items === items ? latest : undefined;
+  const [lastMove, setLastMove] = useState<{ items: readonly Item[]; from: number; to: number }>();
+  const move = lastMove?.items === items ? lastMove : undefined;
 
   const indexes = items.map((_, index) => index);
   const order = move ? moved(indexes, move.from, move.to) : indexes;
-  const places = layOut(order.map((index) => items[index]!));
+  const frames = getFrames(order.map((index) => items[index]!));
 
-  function hover(from: number, finger: Point) {
-    const to = nearestFrame(places, finger);
+  function dragItem(from: number, pointer: Point) {
+    const to = findNearestIndex(frames, pointer);
     if (to === move?.to) return;
     vibrate('tap');
-    setMove({ items, from, to });
+    setLastMove({ items, from, to });
+    onTargetChange?.(to);
   }
 
-  async function drop(from: number, finger: Point | null) {
-    const to = finger ? nearestFrame(places, finger) : from;
+  async function dropItem(from: number, pointer: Point | null) {
+    const to = pointer ? findNearestIndex(frames, pointer) : from;
     if (to !== from) await onMove(from, to);
-    // A browser ends a drag with a click, which the item ignores while it is still lifted.
-    requestAnimationFrame(() => setMove(undefined));
+    setLastMove(undefined);
   }
 
   return items.map((item, index) => {
-    const place = places[order.indexOf(index)]!;
-    const lifted = move?.from === index;
+    const frame = frames[order.indexOf(index)]!;
     return (
       <Draggable
-        key={keyOf(item, index)}
-        place={place}
-        lifted={lifted}
-        upAndDownOnly={upAndDownOnly}
-        onHover={(finger) => hover(index, finger)}
-        onDrop={(finger) => void drop(index, finger)}
+        key={getKey(item, index)}
+        frame={frame}
+        isDragging={move?.from === index}
+        scrollOffset={scrollOffset}
+        onDrag={(pointer) => dragItem(index, pointer)}
+        onDrop={(pointer) => void dropItem(index, pointer)}
       >
-        {(drag) => children({ item, index, place, drag, lifted })}
+        {(drag) => children({ item, index, frame, drag })}
       </Draggable>
     );
   });
 }
 
-function nearestFrame(frames: Frame[], point: Point): number {
+function findNearestIndex(frames: Frame[], point: Point): number {
   const distances = frames.map(({ x, y, width, height }) =>
     Math.hypot(point.x - clamp(point.x, x, x + width), point.y - clamp(point.y, y, y + height)),
   );
