@@ -8,6 +8,7 @@ import { Button, type ButtonProps } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
 import { radius, space, touch, useTheme, type Tone } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 const ICONS = { info: Info, success: CircleCheck, warning: TriangleAlert, danger: CircleAlert };
 
@@ -21,6 +22,7 @@ interface Props {
 
 export function Banner({ tone, title, detail, action, children }: Props) {
   const { colors } = useTheme();
+  useAnnouncement(detail === undefined ? title : `${title}. ${detail}`);
   return (
     <View
       role="alert"

@@ -49,8 +49,7 @@ export function Screen({ title, pushed, actions, scrolls = true, footer, childre
       </View>
       {scrolls ? (
         <ScrollView
-          automaticallyAdjustKeyboardInsets
-          keyboardDismissMode="interactive"
+          // Touches in a child's sheet pass through here, and must reach its Save button.
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom }]}
         >

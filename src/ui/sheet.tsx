@@ -32,6 +32,7 @@ export function Sheet({ title, onClose, toolbar, children }: Props) {
       >
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             toolbar !== undefined && styles.fill,
@@ -46,6 +47,7 @@ export function Sheet({ title, onClose, toolbar, children }: Props) {
           </View>
           {toolbar && <View style={styles.content}>{toolbar}</View>}
           <ScrollView
+            keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.lg }]}
           >

@@ -1,6 +1,7 @@
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Text } from './text';
 import { font, radius, space, touch, useTheme } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -9,6 +10,7 @@ export interface TextFieldProps extends TextInputProps {
 
 export function TextField({ label, error, ...input }: TextFieldProps) {
   const { colors, scheme } = useTheme();
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="label" color="muted">

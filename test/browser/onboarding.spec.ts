@@ -33,6 +33,15 @@ test('each of the three cards explains its permission', async ({ app }) => {
   await expect(app.button('Start')).toBeEnabled();
 });
 
+test('the longest card fits a 320 pt screen without scrolling', async ({ app }) => {
+  await app.install({ screenWidth: 320 });
+  for (const step of [1, 2]) {
+    await app.text(`Step ${step} of 3`).waitFor();
+    await app.button('Skip').click();
+  }
+  await expect(app.text('A notification tells you')).toBeInViewport({ ratio: 1 });
+});
+
 test('Allow on every card grants all four permissions', async ({ app }) => {
   await app.open();
   await app.tab('Settings').click();

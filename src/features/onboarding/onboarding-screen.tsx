@@ -8,6 +8,7 @@ import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/use-announcement';
 import { useAction } from '../notices/use-action';
 import type { Permission } from '../permissions/permission';
 import { useServices } from '../use-services';
@@ -56,6 +57,7 @@ export function OnboardingScreen() {
   const cards = useCards();
   const [step, setStep] = useState(0);
   const card = cards[step]!;
+  useAnnouncement(`${card.title}. ${card.reason}`);
 
   const advance = useAction('Could not go on', async (asksFor: Permission[]) => {
     for (const permission of asksFor) await permission.request();
@@ -80,11 +82,11 @@ export function OnboardingScreen() {
       }
     >
       <Illustration icon={card.icon} line={card.line} />
-      <View aria-live="polite" style={styles.words}>
+      <View style={styles.words}>
         <Text variant="label" color="muted">
           Step {step + 1} of {cards.length}
         </Text>
-        <Text role="heading" aria-level={2} variant="title">
+        <Text role="heading" aria-level={2} variant="heading">
           {card.title}
         </Text>
         <Text>{card.reason}</Text>
