@@ -1,14 +1,14 @@
 import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '@/ui/banner';
-import { Stat } from '@/ui/stat';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { useServices } from '../use-services';
+import { FigureStrip } from './figure-strip';
 
-const READING_TIME_MS = 6000;
+const DISPLAY_DURATION_MS = 6000;
 
 export function NoticeCard() {
   const { notices } = useServices();
@@ -17,35 +17,25 @@ export function NoticeCard() {
 
   useEffect(() => {
     if (!notice) return;
-    AccessibilityInfo.announceForAccessibility(notice.title);
-    const timer = setTimeout(notices.dismiss, READING_TIME_MS);
+    const timer = setTimeout(notices.dismiss, DISPLAY_DURATION_MS);
     return () => clearTimeout(timer);
   }, [notice, notices]);
 
   if (!notice) return null;
+  const { tone, title, detail, figures } = notice;
   return (
-    <View role="region" aria-label="Notice" style={[styles.card, { top: insets.top + space.sm }]}>
+    <View role="region" aria-label="Notice" style={[styles.card, { top: insets.top }]}>
       <Touchable accessibilityHint="Dismisses this notice" onPress={notices.dismiss}>
-        <Banner tone={notice.tone} title={notice.title} detail={notice.detail}>
-          {notice.figures && (
-            <View style={styles.figures}>
-              {notice.figures.map((figure) => (
-                <Stat key={figure.label} {...figure} />
-              ))}
-            </View>
-          )}
-        </Banner>
+        {figures ? (
+          <FigureStrip tone={tone} title={title} figures={figures} />
+        ) : (
+          <Banner tone={tone} title={title} detail={detail} />
+        )}
       </Touchable>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { position: 'absolute', left: space.sm, right: space.sm },
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: space.sm,
-  },
+  card: { position: 'absolute', left: space.xs, right: space.xs },
 });

@@ -21,10 +21,17 @@ export interface Notices {
 export function createNotices(store: Store, appActiveAtom: Atom<boolean>): Notices {
   const pendingAtom = atom<Notice | null>(null);
 
+  // Only a failure is still relevant when the app returns from the background.
+  const isRelevant = (notice: Notice) => store.get(appActiveAtom) || notice.tone === 'danger';
+
   function show(notice: Notice) {
-    // News is stale by the time the screen wakes. A failure still matters then.
-    if (store.get(appActiveAtom) || notice.tone === 'danger') store.set(pendingAtom, notice);
+    if (isRelevant(notice)) store.set(pendingAtom, notice);
   }
+
+  store.sub(appActiveAtom, () => {
+    const notice = store.get(pendingAtom);
+    if (notice && !isRelevant(notice)) store.set(pendingAtom, null);
+  });
 
   return {
     currentAtom: atom((get) => (get(appActiveAtom) ? get(pendingAtom) : null)),
