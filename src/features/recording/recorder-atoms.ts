@@ -33,6 +33,8 @@ export function createRecorderAtoms() {
         if (!status) return 'idle';
         return status.isFinishing || status.activity === 'ended' ? 'finishing' : status.activity;
       }),
+      isPausedAtom: atom((get) => get(statusAtom)?.activity === 'paused'),
+      isAskingToFinishAtom: atom((get) => get(statusAtom)?.isFinishing ?? false),
       plannedRouteIdAtom: atom((get) => get(statusAtom)?.plannedRouteId ?? null),
       liveAtom: atom((get) => get(shownViewAtom)?.live ?? null),
       traceAtom: atom((get) => get(shownViewAtom)?.trace ?? EMPTY_TRACE),

@@ -47,6 +47,10 @@ export interface TimedHeartRate {
 /** Lives outside React. A command that does not fit the state does nothing. */
 export interface Recorder {
   stateAtom: Atom<RecorderState>;
+  /** Keeps its value while the rider is asked whether to finish. */
+  isPausedAtom: Atom<boolean>;
+  /** True after `askToFinish`. A direct `finish` is in the `finishing` state without it. */
+  isAskingToFinishAtom: Atom<boolean>;
   rideAtom: Atom<RideIdentity | null>;
   plannedRouteIdAtom: Atom<string | null>;
   /** Changes about once a second. Null while idle, and until a recovered ride is replayed. */

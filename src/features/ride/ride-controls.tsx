@@ -8,7 +8,6 @@ import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { radius, space, touch, useTheme } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import type { RecorderState } from '../recording/recorder';
 import { useServices } from '../use-services';
 
 const COMMANDS = {
@@ -19,15 +18,21 @@ const COMMANDS = {
   askToFinish: { label: 'Finish', icon: Flag, failure: 'Could not finish the ride' },
 } satisfies Record<string, { label: string; icon: LucideIcon; failure: string }>;
 
-export function RideControls({ state, canStart }: { state: RecorderState; canStart: boolean }) {
+interface Props {
+  isIdle: boolean;
+  isPaused: boolean;
+  canStart: boolean;
+}
+
+export function RideControls({ isIdle, isPaused, canStart }: Props) {
   return (
     <View style={styles.controls}>
-      {state === 'idle' ? (
+      {isIdle ? (
         <Control command="start" main disabled={!canStart} />
       ) : (
         <>
           <Control command="lap" />
-          <Control command={state === 'paused' ? 'resume' : 'pause'} main />
+          <Control command={isPaused ? 'resume' : 'pause'} main />
           <Control command="askToFinish" />
         </>
       )}

@@ -16,7 +16,9 @@ export function RideScreen() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const inView = useInView();
-  const state = useAtomInView(recorder.stateAtom, inView);
+  const isIdle = useAtomInView(recorder.stateAtom, inView) === 'idle';
+  const isPaused = useAtomInView(recorder.isPausedAtom, inView);
+  const isAskingToFinish = useAtomInView(recorder.isAskingToFinishAtom, inView);
   const hasLocation = useAtomInView(permissions.location.statusAtom, inView) === 'granted';
 
   const showsGps = inView && hasLocation;
@@ -30,11 +32,11 @@ export function RideScreen() {
     >
       <RidePages
         inView={inView}
-        paused={state === 'paused'}
+        paused={isPaused}
         alerts={<RideAlerts inView={inView} hasLocation={hasLocation} />}
       />
-      <RideControls state={state} canStart={hasLocation} />
-      {state === 'finishing' && <FinishSheet inView={inView} />}
+      <RideControls isIdle={isIdle} isPaused={isPaused} canStart={hasLocation} />
+      {isAskingToFinish && <FinishSheet inView={inView} />}
     </View>
   );
 }
