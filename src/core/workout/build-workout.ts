@@ -34,7 +34,10 @@ export function buildWorkout(source: WorkoutSource): Workout {
     events.push({ type: 'resume', startMs: pause.endMs, endMs: pause.endMs });
   }
   if (segments.length > 1) {
-    for (const { startMs, endMs } of segments) events.push({ type: 'segment', startMs, endMs });
+    for (const { startMs, endMs } of segments) {
+      // HealthKit rejects an invalid event with an Objective-C exception, which Swift cannot catch.
+      if (endMs > startMs) events.push({ type: 'segment', startMs, endMs });
+    }
   }
   return {
     ...dated(source, { startMs: 0, endMs }),

@@ -96,6 +96,19 @@ test('a ride finished in a pause ends paused', async () => {
   expect(workout.events.map(({ type }) => type)).toEqual(['pause']);
 });
 
+test('a segment of zero duration has no event', async () => {
+  const { device, app } = await launchWithHealth();
+  await startRide(app, 8);
+  await device.clock.advance(60_000);
+  await app.recorder.lap();
+  await app.recorder.lap();
+  await device.clock.advance(30_000);
+  const { ride } = await finishRide(app);
+
+  const [workout] = await waitForSavedWorkouts(app, ride.id);
+  expect(workout.events.map(({ startMs, endMs }) => endMs - startMs)).toEqual([60_000, 30_000]);
+});
+
 test('with workouts and distance allowed and heart rate denied, the workout has its distance', async () => {
   const { app, rideWithHeartRate } = await launchWithHealth({
     memory: { 'health.access': 'workoutsAndDistance' },
