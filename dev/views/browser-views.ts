@@ -6,5 +6,8 @@ import { streetMapSource } from '@/platform/views/street-map';
 export const browserViews: ViewPlatform = {
   MapCanvas: lazy(() => import('./map-canvas')),
   streetMap: streetMapSource((url) => workbench.phone.world.fetch(url)),
+  setColorScheme(scheme) {
+    document.getElementById('root')!.style.colorScheme = scheme === 'unspecified' ? '' : scheme;
+  },
   capturePng,
 };

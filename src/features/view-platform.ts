@@ -1,5 +1,5 @@
 import { createContext, use, type ComponentType } from 'react';
-import type { View } from 'react-native';
+import type { Appearance, View } from 'react-native';
 import type { MapScene } from './map/scene';
 import type { StreetMapSource } from './map/street-map';
 
@@ -8,6 +8,8 @@ export interface ViewPlatform {
   /** Fills its parent and takes no gestures. It suspends while the map library loads. */
   MapCanvas: ComponentType<MapScene>;
   streetMap: StreetMapSource;
+  /** Overrides the appearance of system views: share sheet, pickers, switches, scroll bars. */
+  setColorScheme: typeof Appearance.setColorScheme;
   capturePng(view: View): Promise<Uint8Array>;
 }
 

@@ -1,4 +1,10 @@
-import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import {
+  DarkTheme,
+  DefaultTheme,
+  Stack,
+  ThemeProvider,
+  type ErrorBoundaryProps,
+} from 'expo-router';
 import { NoticeCard } from '@/features/notices/notice-card';
 import { Paywall } from '@/features/pro/paywall';
 import { useSettings } from '@/features/settings/use-settings';
@@ -7,9 +13,10 @@ import { useTheme } from '@/ui/theme';
 
 export function AppStack() {
   const { onboardingDone } = useSettings();
-  const { colors } = useTheme();
+  const { colors, scheme } = useTheme();
   return (
-    <>
+    // The navigation theme colors the native container, which is visible during a transition.
+    <ThemeProvider value={scheme === 'dark' ? DarkTheme : DefaultTheme}>
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
       >
@@ -22,7 +29,7 @@ export function AppStack() {
       </Stack>
       <Paywall />
       <NoticeCard />
-    </>
+    </ThemeProvider>
   );
 }
 

@@ -1,6 +1,6 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Provider as StoreProvider, useAtomValue } from 'jotai';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ServicesContext } from '@/features/use-services';
 import { ViewPlatformContext, type ViewPlatform } from '@/features/view-platform';
 import type { Services } from './services';
@@ -22,6 +22,7 @@ interface Props {
 
 export function Providers({ services, views, children }: Props) {
   const { theme, accent } = useAtomValue(services.settings.atom, { store: services.store });
+  useEffect(() => views.setColorScheme(theme === 'system' ? 'unspecified' : theme), [views, theme]);
   return (
     <ServicesContext value={services}>
       <ViewPlatformContext value={views}>

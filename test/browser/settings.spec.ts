@@ -21,6 +21,22 @@ test('acceptance 12: a light theme with a red accent has red buttons and highlig
   await app.expectAccessible();
 });
 
+test('the theme also applies to system views', async ({ app, page }) => {
+  await app.open();
+  await app.tab('Settings').click();
+  await app.screen.getByRole('radio', { name: 'Dark' }).click();
+  await expect(page.locator('#root')).toHaveCSS('color-scheme', 'dark');
+  await app.screen.getByRole('radio', { name: 'System' }).click();
+  await expect(page.locator('#root')).toHaveCSS('color-scheme', 'light dark');
+});
+
+test('the Health permission row shows where iOS keeps its switches', async ({ app }) => {
+  await app.open({ 'health.access': 'workoutsAndDistance' });
+  await app.tab('Settings').click();
+  await app.button('Health Partly allowed').click();
+  await expect(app.text('Privacy & Security › Health')).toBeVisible();
+});
+
 test('Settings has no axe violation', async ({ app }) => {
   await app.open();
   await app.tab('Settings').click();

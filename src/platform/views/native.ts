@@ -1,4 +1,5 @@
 import { lazy } from 'react';
+import { Appearance } from 'react-native';
 import type { ViewPlatform } from '@/features/view-platform';
 import { capturePng } from './capture';
 import { streetMapSource } from './street-map';
@@ -6,5 +7,6 @@ import { streetMapSource } from './street-map';
 export const nativeViews: ViewPlatform = {
   MapCanvas: lazy(() => import('./map-canvas')),
   streetMap: streetMapSource((url) => fetch(url)),
+  setColorScheme: Appearance.setColorScheme,
   capturePng,
 };
