@@ -72,6 +72,34 @@ test('the wheel size, listed or custom, scales the live speed', async ({ app }) 
   await expect(field(app, 'Speed')).toHaveAccessibleName('Speed: 34.2 km/h');
 });
 
+test('pairing a sensor does not move the rows below it', async ({ app }) => {
+  await app.open();
+  await openSensors(app);
+  await app.button('Search for sensors').click();
+  await app.advance(1);
+  const expectedBox = await app.button(`Pair ${POWER_METER}`).boundingBox();
+  await app.button(`Pair ${SPEED_SENSOR}`).click();
+  await expect(app.text('Paired')).toBeVisible();
+  expect(await app.button(`Pair ${POWER_METER}`).boundingBox()).toEqual(expectedBox);
+});
+
+test('a wider live value does not move the others', async ({ app }) => {
+  await app.open({ 'sensors.trainer.inRange': true, 'sensors.power': 1200 });
+  await app.setWidth(320);
+  await pairSensor(app, 'Smart trainer 5C2E');
+  const expectedBox = await field(app, 'Cadence').boundingBox();
+  await app.panel('Sensors').getByLabel('Bike').selectOption('Trainer, 36 km/h');
+  await app.advance(3);
+  await expect(field(app, 'Power')).toHaveAccessibleName('Power: 1,200 W');
+  expect(await field(app, 'Cadence').boundingBox()).toEqual(expectedBox);
+});
+
+test('a connected strap with no valid packet shows a hint', async ({ app }) => {
+  await app.open({ 'bluetooth.fault': 'truncatedPackets' });
+  await pairSensor(app, 'HRM 48213');
+  await expect(app.text('Moisten the strap and put it on.')).toBeVisible();
+});
+
 test('Bluetooth is used only while the Sensors or Ride screen is in view', async ({ app }) => {
   await app.open();
   await pairSensor(app, POWER_METER);

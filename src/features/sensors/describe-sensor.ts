@@ -6,14 +6,28 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { SensorProfile } from '@/core/sensors/profiles';
 import type { DiscoveredSensor } from './platform';
 
-const SENSOR_TYPES: Record<SensorProfile | 'unknown', { typeName: string; icon: LucideIcon }> = {
-  power: { typeName: 'Power meter', icon: Zap },
-  speedCadence: { typeName: 'Speed or cadence', icon: Gauge },
-  heartRate: { typeName: 'Heart rate', icon: HeartPulse },
+interface SensorType {
+  typeName: string;
+  icon: LucideIcon;
+  /** What makes a connected sensor send its first reading. */
+  readingHint?: string;
+}
+
+const SENSOR_TYPES: Record<SensorProfile | 'unknown', SensorType> = {
+  power: { typeName: 'Power meter', icon: Zap, readingHint: 'Turn the cranks.' },
+  speedCadence: {
+    typeName: 'Speed or cadence',
+    icon: Gauge,
+    readingHint: 'Spin the wheel or turn the cranks.',
+  },
+  heartRate: {
+    typeName: 'Heart rate',
+    icon: HeartPulse,
+    readingHint: 'Moisten the strap and put it on.',
+  },
   unknown: { typeName: 'Sensor', icon: Bluetooth },
 };
 
 export function describeSensor({ name, profiles }: DiscoveredSensor) {
-  const { typeName, icon } = SENSOR_TYPES[profiles[0] ?? 'unknown'];
-  return { name: name ?? 'Unnamed sensor', typeName, icon };
+  return { name: name ?? 'Unnamed sensor', ...SENSOR_TYPES[profiles[0] ?? 'unknown'] };
 }

@@ -1,7 +1,8 @@
 import { useAtomValue } from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Search from 'lucide-react-native/icons/search';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Row, Section } from '@/ui/list';
 import { Spinner } from '@/ui/spinner';
 import { Text } from '@/ui/text';
@@ -20,7 +21,10 @@ export function NearbySensors() {
   const { sensors } = useServices();
   const { status, discovered, errorMessage } = useAtomValue(sensors.scanAtom);
   const paired = useAtomValue(sensors.pairedAtom);
-  const unpaired = discovered.filter(({ id }) => !paired.some((sensor) => sensor.id === id));
+  // A tapped row stays listed, so a second tap cannot pair the sensor that would move into its position.
+  const [tappedIds, setTappedIds] = useState<string[]>([]);
+  const isPaired = (sensorId: string) => paired.some(({ id }) => id === sensorId);
+  const listed = discovered.filter(({ id }) => tappedIds.includes(id) || !isPaired(id));
   const isSearching = status === 'requestingPermission' || status === 'scanning';
 
   if (status === 'idle') {
@@ -32,10 +36,15 @@ export function NearbySensors() {
   }
   return (
     <Section title="Nearby" note={status === 'failed' ? FAILURE_HINT : WAKE_HINT}>
-      {unpaired.map((sensor) => (
-        <NearbySensorRow key={sensor.id} sensor={sensor} />
+      {listed.map((sensor) => (
+        <NearbySensorRow
+          key={sensor.id}
+          sensor={sensor}
+          isPaired={isPaired(sensor.id)}
+          onTap={() => setTappedIds((ids) => [...ids, sensor.id])}
+        />
       ))}
-      {status === 'finished' && unpaired.length === 0 && <Row title="No new sensors found" />}
+      {status === 'finished' && listed.length === 0 && <Row title="No new sensors found" />}
       {status === 'failed' && (
         <Row icon={CircleAlert} tint="danger" title="Could not search" detail={errorMessage} />
       )}
@@ -50,31 +59,45 @@ export function NearbySensors() {
   );
 }
 
-function NearbySensorRow({ sensor }: { sensor: DiscoveredSensor }) {
+interface NearbySensorRowProps {
+  sensor: DiscoveredSensor;
+  isPaired: boolean;
+  onTap(): void;
+}
+
+function NearbySensorRow({ sensor, isPaired, onTap }: NearbySensorRowProps) {
   const { colors } = useTheme();
   const pair = useAction('Could not pair the sensor', useServices().sensors.pairSensor);
   const { name, typeName, icon } = describeSensor(sensor);
+
+  function pairSensor() {
+    onTap();
+    pair.run(sensor);
+  }
+
   return (
     <Row icon={icon} title={name} detail={typeName}>
-      <Touchable
-        aria-label={`Pair ${name}`}
-        disabled={pair.busy}
-        onPress={() => pair.run(sensor)}
-        style={[styles.pairButton, { backgroundColor: colors.accent }]}
-      >
-        <Text variant="strong" color="onAccent">
-          Pair
-        </Text>
-      </Touchable>
+      {isPaired ? (
+        <View style={styles.control}>
+          <Text color="muted">Paired</Text>
+        </View>
+      ) : (
+        <Touchable
+          aria-label={`Pair ${name}`}
+          disabled={pair.busy}
+          onPress={pairSensor}
+          style={[styles.control, styles.pairButton, { backgroundColor: colors.accent }]}
+        >
+          <Text variant="strong" color="onAccent">
+            Pair
+          </Text>
+        </Touchable>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  pairButton: {
-    minHeight: touch.min,
-    justifyContent: 'center',
-    paddingHorizontal: space.lg,
-    borderRadius: radius.md,
-  },
+  control: { minHeight: touch.min, justifyContent: 'center' },
+  pairButton: { paddingHorizontal: space.lg, borderRadius: radius.md },
 });

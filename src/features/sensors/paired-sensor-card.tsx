@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/ui/button';
 import { Icon } from '@/ui/icon';
-import { Section } from '@/ui/list';
+import { Row, Section } from '@/ui/list';
 import { ConfirmSheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { space, type ColorName } from '@/ui/theme';
@@ -37,7 +37,7 @@ interface Props {
 export function PairedSensorCard({ sensor, connection }: Props) {
   const forget = useAction('Could not forget the sensor', useServices().sensors.forgetSensor);
   const [isConfirming, setConfirming] = useState(false);
-  const { name, icon } = describeSensor(sensor);
+  const { name, icon, readingHint } = describeSensor(sensor);
   const statusLabel = STATUS_LABELS[connection?.status ?? 'disconnected'];
   const isConnected = connection?.status === 'connected';
 
@@ -65,6 +65,9 @@ export function PairedSensorCard({ sensor, connection }: Props) {
             onPress={() => setConfirming(true)}
           />
         </View>
+        {isConnected && sensor.metrics.length === 0 && (
+          <Row tint="muted" title="No readings yet" detail={readingHint} />
+        )}
         {isConnected && sensor.metrics.length > 0 && (
           <SensorValues metrics={sensor.metrics} valuesAtom={connection.valuesAtom} />
         )}

@@ -36,5 +36,5 @@ export function SensorValues({ metrics, valuesAtom }: Props) {
 
 const styles = StyleSheet.create({
   stats: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
-  stat: { flexGrow: 1, minWidth: '30%', paddingRight: space.sm },
+  stat: { width: '50%', paddingRight: space.sm },
 });
