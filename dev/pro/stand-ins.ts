@@ -15,6 +15,7 @@ export function createProStandIns(world: World) {
     })
     .get();
   const serverUp = world.remember('subscriptionServerUp', true);
+  const bootedAtMs = world.remember('bootedAtMs', 0);
   const account = createStoreAccount(world, servers.storeUrl);
   const { library, ...store } = createStandInIap(world, account);
 
@@ -32,6 +33,7 @@ export function createProStandIns(world: World) {
   const platform: ProPlatform = {
     billing: createBilling(library, undefined),
     verifyReceipt: createReceiptVerifier(servers.serverUrl ?? 'in-process:', send, world.clock),
+    getUptimeMs: () => world.clock.nowMs() - bootedAtMs.get(),
     legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
   };
   return {
@@ -39,6 +41,7 @@ export function createProStandIns(world: World) {
     ...store,
     subscription: account.subscription,
     serverUp,
+    bootedAtMs,
     serverUrl: servers.serverUrl,
   };
 }

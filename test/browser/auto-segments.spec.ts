@@ -1,6 +1,7 @@
-import { expect, test, type App } from './app';
+import { expect, type App } from './app';
 import { getAutoSegmentOption } from './pro-steps';
 import { finishAndSave, readField, showPage, startRide } from './ride-steps';
+import { test } from './subscription-fixtures';
 
 const SUBSCRIBER_AT_36_KMH = { subscription: 'active', 'rider.road': 'straight', 'rider.pace': 10 };
 
@@ -16,8 +17,9 @@ async function setAutoSegment(app: App, mode: 'Distance' | 'Time', length: strin
 
 test('acceptance 7: 3.5 minutes with 1-minute splits give 4 segments, each starting at zero', async ({
   app,
+  subscriptionServers,
 }) => {
-  await app.open(SUBSCRIBER_AT_36_KMH);
+  await app.open({ ...SUBSCRIBER_AT_36_KMH, subscriptionServers });
   await setAutoSegment(app, 'Time', '1');
   await startRide(app);
   await showPage(app, 'Segment');

@@ -1,25 +1,11 @@
+import type { Route } from '@playwright/test';
 import { startSubscriptionServers } from '@dev/pro/subscription-servers';
-import type { SubscriptionServers } from '@dev/pro/subscription-state';
-import { createTestSchema, type TestSchema } from '../subscriptions/test-schema';
-import { test as base, expect, type App } from './app';
+import type { TestSchema } from '../subscriptions/test-schema';
+import { expect, type App } from './app';
 import { getAutoSegmentOption, getPaywall, openPaywall } from './pro-steps';
+import { test } from './subscription-fixtures';
 
 const DAY_S = 86_400;
-
-/** The real subscriptions server on a temporary PostgreSQL schema. */
-const test = base.extend<{ schema: TestSchema; subscriptionServers: SubscriptionServers }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
-  async schema({}, provide) {
-    const schema = await createTestSchema();
-    await provide(schema);
-    await schema.drop();
-  },
-  async subscriptionServers({ schema }, provide) {
-    const servers = await startSubscriptionServers(schema.url);
-    await provide(servers.urls);
-    await servers.stop();
-  },
-});
 
 const getActiveBadge = (app: App) => app.text(/^Active$/);
 const querySubscriptions = (schema: TestSchema) =>
@@ -108,4 +94,25 @@ test('Pro that ended offline resumes after reconnecting', async ({ app, subscrip
   await app.panel('Phone').getByLabel('Online').check();
   await app.advance(300);
   await expect(getActiveBadge(app)).toBeVisible();
+});
+
+test('an action tapped while an expired cache is being checked runs after the check', async ({
+  app,
+  subscriptionServers,
+}) => {
+  await app.open({ subscriptionServers });
+  await purchasePro(app);
+  await app.panel('Phone').getByLabel('Unlocked').uncheck();
+  await app.advance(8 * DAY_S);
+  const pendingRoutes: Route[] = [];
+  await app.page.route('**/v1/entitlement', (route) => void pendingRoutes.push(route));
+
+  await app.panel('Phone').getByLabel('Unlocked').check();
+  await getAutoSegmentOption(app, 'Time').click();
+  await expect(getPaywall(app)).toContainText('Checking your subscription');
+  await expect(app.button('Subscribe')).toBeHidden();
+
+  await expect.poll(() => pendingRoutes.length).toBe(1);
+  await pendingRoutes[0]!.continue();
+  await expect(getAutoSegmentOption(app, 'Time')).toBeChecked();
 });

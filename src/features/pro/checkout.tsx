@@ -10,17 +10,24 @@ import { space, touch } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import type { Notice } from '../notices/notices';
 import { useServices } from '../use-services';
+import type { ProStatus } from './entitlement';
 import type { Offer } from './platform';
 import { OUTCOMES, useCheckout } from './use-checkout';
+
+/** In these statuses the rider has already paid, so the message replaces the offer. */
+const STATUS_MESSAGES: Partial<Record<ProStatus, Notice>> = {
+  checking: { tone: 'info', title: 'Checking your subscription…' },
+  unconfirmed: OUTCOMES.unconfirmed,
+};
 
 /** The paywall's lower half: the price, the buttons and what came of pressing them. */
 export function Checkout({ onMessageShown }: { onMessageShown(): void }) {
   const { pro, legalUrls } = useServices();
-  // A rider with an unconfirmed receipt has already paid, and must not be offered a purchase.
-  const isUnconfirmed = useAtomValue(pro.statusAtom) === 'unconfirmed';
+  const status = useAtomValue(pro.statusAtom);
+  const statusMessage = STATUS_MESSAGES[status];
   const [message, setMessage] = useState<Notice | null>(null);
   const { run, running } = useCheckout(report);
-  const visibleMessage = message ?? (isUnconfirmed ? OUTCOMES.unconfirmed : null);
+  const visibleMessage = message ?? statusMessage;
 
   function report(notice: Notice) {
     setMessage(notice);
@@ -34,7 +41,7 @@ export function Checkout({ onMessageShown }: { onMessageShown(): void }) {
           <Banner {...visibleMessage} />
         </View>
       )}
-      {!isUnconfirmed && (
+      {!statusMessage && (
         <PriceOffer
           busy={running === 'purchase'}
           disabled={running !== null}

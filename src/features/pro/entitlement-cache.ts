@@ -7,52 +7,58 @@ import {
   type Receipt,
 } from '../../../server/subscriptions/src/contract';
 import type { Basics } from '../basics';
+import type { ProPlatform } from './platform';
 
 const KEY = 'pro.entitlement';
 const HOUR_MS = 3_600_000;
 const LIFETIME_MS = 7 * 24 * HOUR_MS;
-/** A clock may be corrected by this much. Set back further, it says nothing of the cache's age. */
-const LARGEST_CORRECTION_MS = 2 * HOUR_MS;
+const MAX_CLOCK_CORRECTION_MS = 2 * HOUR_MS;
 
-const cachedSchema = z.object({
+const entrySchema = z.object({
   entitlement: entitlementSchema,
   receipt: receiptSchema,
-  /** The age of the server's answer when the phone's clock read `agedAtMs`. It only grows. */
+  /** The phone's wall clock when the server's response arrived. */
+  receivedAtMs: z.number(),
+  /** The entry's age when the phone's uptime was `uptimeMs`. It never decreases. */
   ageMs: z.number(),
-  agedAtMs: z.number(),
+  uptimeMs: z.number(),
 });
 
-/** The server's last answer, which stands for seven days. */
-export async function openEntitlementCache({
-  database,
-  clock,
-}: Pick<Basics, 'database' | 'clock'>) {
-  let cached = await database.read((db) => readPreference(db, KEY, cachedSchema));
-  let agedAtSteadyMs = clock.steadyMs();
+type Entry = z.infer<typeof entrySchema>;
+type Dependencies = Pick<Basics, 'database' | 'clock'> & Pick<ProPlatform, 'getUptimeMs'>;
 
-  function ageMs(): number {
-    if (!cached) return LIFETIME_MS;
-    const wallMs = clock.nowMs() - cached.agedAtMs;
-    const steadyMs = clock.steadyMs() - agedAtSteadyMs;
-    if (steadyMs - wallMs > LARGEST_CORRECTION_MS) return LIFETIME_MS;
-    return cached.ageMs + Math.max(wallMs, steadyMs);
+/** The server's last response, which is valid for seven days. */
+export async function openEntitlementCache({ database, clock, getUptimeMs }: Dependencies) {
+  let cached = await database.read((db) => readPreference(db, KEY, entrySchema));
+
+  /** The wall clock can be set back and uptime resets at a reboot, so the greater age applies. */
+  function getAgeMs(entry: Entry): number {
+    const uptimeMs = getUptimeMs();
+    const hasRebooted = uptimeMs < entry.uptimeMs;
+    const uptimeAgeMs = entry.ageMs + (hasRebooted ? uptimeMs : uptimeMs - entry.uptimeMs);
+    const wallAgeMs = clock.nowMs() - entry.receivedAtMs;
+    const isClockSetBack = wallAgeMs < uptimeAgeMs - MAX_CLOCK_CORRECTION_MS;
+    // Neither clock has measured the time before the reboot.
+    if (hasRebooted && isClockSetBack) return LIFETIME_MS;
+    return Math.max(wallAgeMs, uptimeAgeMs);
   }
 
-  function save(entitlement: Entitlement, receipt: Receipt, ageMs: number) {
-    cached = { entitlement, receipt, ageMs, agedAtMs: clock.nowMs() };
-    agedAtSteadyMs = clock.steadyMs();
-    // On a full disk the answer still holds in memory, and the next launch asks again.
+  function saveEntry(entry: Omit<Entry, 'uptimeMs'>) {
+    cached = { ...entry, uptimeMs: getUptimeMs() };
+    // On a full disk the entry remains in memory, and the next launch queries the server again.
     database.write((db) => writePreference(db, KEY, cached)).catch(() => undefined);
   }
 
   return {
-    /** The receipt that last gave Pro, however long ago. */
-    receipt: () => (cached?.entitlement.pro ? cached.receipt : undefined),
-    remainingMs: () => (cached?.entitlement.pro ? Math.max(0, LIFETIME_MS - ageMs()) : 0),
-    replace: (entitlement: Entitlement, receipt: Receipt) => save(entitlement, receipt, 0),
-    /** Stores the time used so far, so that no later change of the clock wins it back. */
+    /** The receipt that last granted Pro, even if the entry has expired. */
+    getReceipt: () => (cached?.entitlement.pro ? cached.receipt : undefined),
+    getRemainingMs: () =>
+      cached?.entitlement.pro ? Math.max(0, LIFETIME_MS - getAgeMs(cached)) : 0,
+    replaceEntry: (entitlement: Entitlement, receipt: Receipt) =>
+      saveEntry({ entitlement, receipt, receivedAtMs: clock.nowMs(), ageMs: 0 }),
+    /** Persists the current age, so that a later reboot or clock change cannot reduce it. */
     saveAge() {
-      if (cached?.entitlement.pro) save(cached.entitlement, cached.receipt, ageMs());
+      if (cached?.entitlement.pro) saveEntry({ ...cached, ageMs: getAgeMs(cached) });
     },
   };
 }

@@ -5,16 +5,19 @@ import type { Basics } from '../basics';
 import { openEntitlementCache } from './entitlement-cache';
 import type { ProPlatform, StorePurchase } from './platform';
 
-/** `unconfirmed`: there is a receipt, no answer about it in the cache, and no server in reach. */
-export type ProStatus = 'free' | 'pro' | 'unconfirmed';
+/**
+ * A receipt without a valid cache entry is `checking` until a request to the server has failed,
+ * and `unconfirmed` after that.
+ */
+export type ProStatus = 'free' | 'pro' | 'checking' | 'unconfirmed';
 
 export type CheckResult = 'pro' | 'free' | 'unreachable';
 
 export type EntitlementNeeds = Pick<Basics, 'store' | 'database' | 'clock' | 'appActiveAtom'> &
-  Pick<ProPlatform, 'billing' | 'verifyReceipt'>;
+  Pick<ProPlatform, 'billing' | 'verifyReceipt' | 'getUptimeMs'>;
 
 const FIRST_RETRY_MS = 5000;
-const LONGEST_RETRY_MS = 300_000;
+const MAX_RETRY_MS = 300_000;
 
 /** Keeps the rider's status in step with the store and the server. */
 export async function trackEntitlement(needs: EntitlementNeeds) {
@@ -22,25 +25,35 @@ export async function trackEntitlement(needs: EntitlementNeeds) {
   const cache = await openEntitlementCache(needs);
   const statusAtom = atom<ProStatus>('free');
   const enqueue = createSerialQueue();
-  let failures = 0;
+  let failureCount = 0;
   let cancelTimer: Cancel | undefined;
 
-  function publish() {
-    const remainingMs = cache.remainingMs();
-    const waiting = failures > 0 || cache.receipt() !== undefined;
-    const status = remainingMs > 0 ? 'pro' : waiting ? 'unconfirmed' : 'free';
+  function getStatus(): ProStatus {
+    if (cache.getRemainingMs() > 0) return 'pro';
+    if (failureCount > 0) return 'unconfirmed';
+    return cache.getReceipt() ? 'checking' : 'free';
+  }
+
+  function scheduleRefresh(status: ProStatus) {
     cancelTimer?.();
-    if (status !== 'free' && store.get(appActiveAtom)) {
-      const retryMs = Math.min(FIRST_RETRY_MS * 2 ** Math.max(0, failures - 1), LONGEST_RETRY_MS);
-      cancelTimer = clock.after(status === 'pro' ? remainingMs : retryMs, refresh);
+    if (!store.get(appActiveAtom)) return;
+    if (status === 'pro') cancelTimer = clock.after(cache.getRemainingMs(), refreshStatus);
+    if (status === 'unconfirmed') {
+      const delayMs = Math.min(FIRST_RETRY_MS * 2 ** (failureCount - 1), MAX_RETRY_MS);
+      cancelTimer = clock.after(delayMs, refreshStatus);
     }
+  }
+
+  function publishStatus() {
+    const status = getStatus();
+    scheduleRefresh(status);
     store.set(statusAtom, status);
   }
 
   /** A store that fails or has forgotten a purchase takes nothing away: the server decides. */
   async function listPurchases(): Promise<StorePurchase[]> {
     const purchases = await billing.purchases();
-    const receipt = cache.receipt();
+    const receipt = cache.getReceipt();
     return purchases.length === 0 && receipt ? [{ receipt, finish: async () => {} }] : purchases;
   }
 
@@ -58,32 +71,32 @@ export async function trackEntitlement(needs: EntitlementNeeds) {
     const granted = answers.find((answer) => answer?.entitlement.pro);
     if (!granted && answers.includes(null)) return 'unreachable';
     const answer = granted ?? answers[0];
-    if (answer) cache.replace(answer.entitlement, answer.receipt);
+    if (answer) cache.replaceEntry(answer.entitlement, answer.receipt);
     return granted ? 'pro' : 'free';
   }
 
   function check(): Promise<CheckResult> {
     return enqueue(async () => {
       const result = await askServer();
-      failures = result === 'unreachable' ? failures + 1 : 0;
-      publish();
+      failureCount = result === 'unreachable' ? failureCount + 1 : 0;
+      publishStatus();
       return result;
     });
   }
 
-  function age() {
+  function updateCacheAge() {
     cache.saveAge();
-    publish();
+    publishStatus();
   }
 
-  function refresh() {
-    age();
+  function refreshStatus() {
+    updateCacheAge();
     void check();
   }
 
   billing.onPurchase(() => void check());
-  store.sub(appActiveAtom, () => (store.get(appActiveAtom) ? refresh() : age()));
-  refresh();
+  store.sub(appActiveAtom, () => (store.get(appActiveAtom) ? refreshStatus() : updateCacheAge()));
+  refreshStatus();
 
   return { statusAtom: statusAtom as Atom<ProStatus>, check };
 }

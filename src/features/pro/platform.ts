@@ -31,5 +31,7 @@ export interface ProPlatform {
   billing: Billing;
   /** Asks the subscriptions server. Null in a build that lacks its address. */
   verifyReceipt: ((receipt: Receipt) => Promise<Entitlement>) | null;
+  /** Milliseconds since the phone booted, including sleep. Setting the clock does not change it. */
+  getUptimeMs(): number;
   legalUrls: { terms: string | undefined; privacy: string | undefined };
 }

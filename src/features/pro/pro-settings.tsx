@@ -10,6 +10,12 @@ import { useCheckout } from './use-checkout';
 const UNCONFIRMED_NOTE =
   'Our server cannot be reached to confirm your subscription. Pro starts by itself once it can.';
 
+const STATUS_BADGES = {
+  pro: { label: 'Active', tone: 'success', icon: Check },
+  checking: { label: 'Checking…' },
+  unconfirmed: { label: 'Not confirmed', tone: 'warning' },
+} as const;
+
 export function ProSettings() {
   const { pro, billing, notices } = useServices();
   const status = useAtomValue(pro.statusAtom);
@@ -22,11 +28,7 @@ export function ProSettings() {
       ) : (
         <>
           <Row icon={Star} title="Pro">
-            {status === 'pro' ? (
-              <Badge label="Active" tone="success" icon={Check} />
-            ) : (
-              <Badge label="Not confirmed" tone="warning" />
-            )}
+            <Badge {...STATUS_BADGES[status]} />
           </Row>
           <Row title="Manage subscription" tint="accent" onPress={manage.run} />
         </>

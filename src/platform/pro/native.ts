@@ -10,6 +10,8 @@ export function nativeProPlatform(): ProPlatform {
   return {
     billing: createBilling(ExpoIap, Constants.expoConfig?.android?.package),
     verifyReceipt: createReceiptVerifier(serverUrl, fetch, systemClock),
+    // The origin of modules/continuous-clock is the boot, so it is the same for every launch.
+    getUptimeMs: systemClock.steadyMs,
     legalUrls: {
       terms: process.env.EXPO_PUBLIC_TERMS_URL,
       privacy: process.env.EXPO_PUBLIC_PRIVACY_URL,
