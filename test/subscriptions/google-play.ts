@@ -7,7 +7,15 @@ import { PRO_PRODUCT_ID } from '../../server/subscriptions/src/contract';
 
 const PACKAGE_NAME = 'com.example.bikecomputer';
 const ACCESS_TOKEN = 'stand-in-access-token';
-const PURCHASES_PATH = `/androidpublisher.googleapis.com/androidpublisher/v3/applications/${PACKAGE_NAME}/purchases`;
+const PURCHASES_PATH =
+  '/androidpublisher.googleapis.com/androidpublisher/v3/applications/:packageName/purchases';
+const APPLICATION_NOT_FOUND = {
+  error: {
+    code: 404,
+    message: 'No application was found for the given package name.',
+    errors: [{ reason: 'applicationNotFound' }],
+  },
+};
 
 /** Adds Google's sign-in and the Play Developer API to the stand-in stores' server. */
 export async function addGooglePlay(stores: FastifyInstance) {
@@ -26,10 +34,11 @@ export async function addGooglePlay(stores: FastifyInstance) {
     },
   );
 
-  stores.get<{ Params: { token: string } }>(
+  stores.get<{ Params: { packageName: string; token: string } }>(
     `${PURCHASES_PATH}/subscriptionsv2/tokens/:token`,
     async ({ headers, params }, reply) => {
       if (headers.authorization !== `Bearer ${ACCESS_TOKEN}`) return reply.code(401).send();
+      if (params.packageName !== PACKAGE_NAME) return reply.code(404).send(APPLICATION_NOT_FOUND);
       const invalid = { error: { code: 400, message: 'Invalid Value' } };
       return purchases.get(params.token) ?? reply.code(400).send(invalid);
     },

@@ -41,6 +41,24 @@ test('an outage keeps a subscriber, and leaves a stranger open', async ({ server
   expect(await server.check('google', 'another-token')).toBe(503);
 });
 
+test('an outage gives no verdict on a cancelled subscription that was resumed', async ({
+  server,
+  stores,
+}) => {
+  stores.google.set(TOKEN, 'CANCELED', 1);
+  await server.check('google', TOKEN);
+  stores.google.set(TOKEN, 'ACTIVE', 31);
+  stores.condition.down = true;
+  passHours(48);
+  expect(await server.check('google', TOKEN)).toBe(503);
+});
+
+test('a wrong GOOGLE_PACKAGE_NAME gives no verdict', async ({ start, stores }) => {
+  const server = await start({ GOOGLE_PACKAGE_NAME: 'com.example.typo' });
+  stores.google.set(TOKEN, 'ACTIVE', 30);
+  expect(await server.check('google', TOKEN)).toBe(503);
+});
+
 test('neither the token nor the rider is stored', async ({ server, stores, schema }) => {
   stores.google.set(TOKEN, 'ACTIVE', 30);
   await server.check('google', TOKEN);

@@ -6,9 +6,13 @@ import { expect, onTestFinished, vi } from 'vitest';
 import { SUBSCRIPTION_STATES } from '@dev/pro/subscription-state';
 import { clientOf, test } from './fixtures';
 
-async function spawnServer(env: Record<string, string>, storeUrl: string) {
+function spawnServer(env: Record<string, string>, storeUrl: string) {
   const entry = join(__dirname, 'server-process.ts');
-  const child = spawn(process.execPath, ['--import', 'tsx', entry, storeUrl], {
+  return spawnCommand(process.execPath, ['--import', 'tsx', entry, storeUrl], env);
+}
+
+async function spawnCommand(command: string, args: string[], env: Record<string, string>) {
+  const child = spawn(command, args, {
     env: { ...process.env, ...env, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
@@ -54,7 +58,10 @@ test('two processes agree, however notifications repeat or cross', async ({ env,
   );
 });
 
-test('SIGTERM lets a request finish, and no log holds a token', async ({ env, stores }) => {
+test('a repeated SIGTERM lets a request finish, and no log holds a token', async ({
+  env,
+  stores,
+}) => {
   const server = await spawnServer(env, stores.url);
   stores.google.set('secret-token', 'ACTIVE', 30);
   await server.check('google', 'secret-token');
@@ -69,10 +76,30 @@ test('SIGTERM lets a request finish, and no log holds a token', async ({ env, st
   const exit = once(server.child, 'close');
   server.child.kill('SIGTERM');
   await vi.waitUntil(async () => (await server.health().catch(() => 0)) !== 200, 4000);
+  server.child.kill('SIGTERM');
   answer();
 
   expect(await checking).toBe(true);
   expect(await exit).toEqual([0, null]);
   expect(server.log()).toContain('Could not answer /v1/entitlement');
   expect(server.log()).not.toMatch(/secret-token|access-token|remoteAddress/);
+});
+
+test('the log names the reason for a rejected receipt, without the receipt', async ({
+  env,
+  stores,
+}) => {
+  const server = await spawnServer({ ...env, APPLE_BUNDLE_ID: 'com.example.typo' }, stores.url);
+  const { receipt } = await stores.apple.set('1', 'active');
+  await server.check('apple', receipt);
+  await expect.poll(server.log).toContain('Rejected App Store data: INVALID_APP_IDENTIFIER');
+  expect(server.log()).not.toContain(receipt.split('.')[1]);
+});
+
+test('SIGTERM to `npm start` stops the server', async ({ env }) => {
+  const server = await spawnCommand('npm', ['start', '--workspace', 'server/subscriptions'], env);
+  const exit = once(server.child, 'exit');
+  server.child.kill('SIGTERM');
+  await exit;
+  await expect(server.health()).rejects.toThrow('fetch failed');
 });

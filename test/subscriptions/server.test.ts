@@ -86,6 +86,12 @@ test.for([
   expect(statuses).toEqual(expected);
 });
 
+test('entitlement requests do not consume the rate limit of /health', async ({ start }) => {
+  const server = await start({ CHECKS_PER_MINUTE: '1' });
+  await server.check('apple', 'token');
+  expect(await server.health()).toBe(200);
+});
+
 describe('configuration', () => {
   test('needs a database and a store', () => {
     expect(() => readConfig({})).toThrow(

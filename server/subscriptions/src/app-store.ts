@@ -21,13 +21,21 @@ const ENVIRONMENTS = [
 const WITHOUT_ACCESS: unknown[] = [Status.EXPIRED, Status.BILLING_RETRY, Status.REVOKED];
 
 /** Both readers give null for what Apple did not sign for this app. */
-export function createAppStore(config: AppleConfig, send: typeof fetch) {
+export function createAppStore(
+  config: AppleConfig,
+  send: typeof fetch,
+  onRejected: (error: unknown) => void,
+) {
   const readers = ENVIRONMENTS.map((each) => createReader(config, each, send));
+  function handleRejection(error: unknown) {
+    onRejected(error);
+    return null;
+  }
   return {
     readReceipt: (token: string) =>
-      Promise.any(readers.map((reader) => reader.readReceipt(token))).catch(() => null),
+      Promise.any(readers.map((reader) => reader.readReceipt(token))).catch(handleRejection),
     readNotification: (payload: string) =>
-      Promise.any(readers.map((reader) => reader.readNotification(payload))).catch(() => null),
+      Promise.any(readers.map((reader) => reader.readNotification(payload))).catch(handleRejection),
   };
 }
 

@@ -14,6 +14,15 @@ const WITH_ACCESS: unknown[] = [
 /** Google's answers to a token that is malformed, unknown or long expired. */
 const BAD_TOKEN_STATUSES = [400, 404, 410];
 
+interface ErrorResponse {
+  error?: { errors?: { reason?: string }[] };
+}
+
+/** This 404 is a configuration error, and says nothing about the token. */
+function isApplicationNotFound({ error }: ErrorResponse): boolean {
+  return error?.errors?.[0]?.reason === 'applicationNotFound';
+}
+
 export function createGooglePlay(
   { packageName, serviceAccount }: GoogleConfig,
   send: typeof fetch,
@@ -33,13 +42,17 @@ export function createGooglePlay(
   async function askStore(key: SubscriptionKey, token: string): Promise<Subscription | null> {
     const reportedAt = new Date();
     const { status, data } = await purchases.subscriptionsv2.get({ packageName, token });
+    if (isApplicationNotFound(data as ErrorResponse)) {
+      throw new Error(`Google Play has no app with GOOGLE_PACKAGE_NAME ${packageName}.`);
+    }
     if (status !== 200) return null;
     const item = data.lineItems?.find(({ productId }) => productId === PRO_PRODUCT_ID);
     if (!item?.expiryTime) return null;
     return {
       ...key,
       proUntil: WITH_ACCESS.includes(data.subscriptionState) ? new Date(item.expiryTime) : null,
-      mayRenew: item.autoRenewingPlan?.autoRenewEnabled ?? false,
+      // A cancelled subscription can be resumed with the same token, and no notification arrives.
+      mayRenew: true,
       // Google always describes the current period.
       periodStart: EARLIEST,
       reportedAt,

@@ -7,8 +7,9 @@ export async function serve(send: typeof fetch): Promise<void> {
   try {
     const config = readConfig(process.env);
     const app = await createServer(config, send);
-    const stop = () => void app.close();
-    process.once('SIGTERM', stop).once('SIGINT', stop);
+    const closeServer = () => void app.close();
+    // Not `once`: a signal to the process group arrives twice, because npm also forwards it.
+    process.on('SIGTERM', closeServer).on('SIGINT', closeServer);
     await app.listen(config.address);
   } catch (error) {
     console.error(`The subscriptions server cannot start: ${causeOf(error)}`);

@@ -13,6 +13,7 @@ export const NOTIFICATIONS_PATH = '/v1/apple/notifications';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 const NOTIFICATIONS_PER_MINUTE = 1200;
+const HEALTH_CHECKS_PER_MINUTE = 600;
 
 const notificationSchema = z.object({ signedPayload: z.string() });
 
@@ -32,7 +33,8 @@ export async function createServer(config: Config, send: typeof fetch): Promise<
   const sendInTime: typeof fetch = (url, init) =>
     send(url, { ...init, signal: AbortSignal.timeout(config.storeTimeoutMs) });
   const stores = {
-    apple: config.apple && createAppStore(config.apple, sendInTime),
+    apple:
+      config.apple && createAppStore(config.apple, sendInTime, warn('Rejected App Store data')),
     google: config.google && createGooglePlay(config.google, sendInTime),
   };
   const ledger = await openLedger(config.databaseUrl, warn('Lost a database connection'));
@@ -50,7 +52,9 @@ export async function createServer(config: Config, send: typeof fetch): Promise<
     return reply.code(503).send({ error: 'The store or the database is unavailable.' });
   });
 
-  app.get('/health', async () => {
+  // A route's own limit has its own counter, so riders behind a proxy cannot fail its health probe.
+  const healthOptions = { config: { rateLimit: { max: HEALTH_CHECKS_PER_MINUTE } } };
+  app.get('/health', healthOptions, async () => {
     await ledger.ping();
     return { ok: true };
   });
