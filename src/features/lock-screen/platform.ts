@@ -14,8 +14,8 @@ interface ShowCardOptions {
 
 /** The ride's card on the lock screen. It persists after the app's process exits. */
 export interface LiveActivity {
-  /** Resolves to false if no activity exists and `canStart` is false. */
-  showCard(card: RideCard, options: ShowCardOptions): Promise<boolean>;
+  /** Does nothing if no activity exists and `canStart` is false. */
+  showCard(card: RideCard, options: ShowCardOptions): Promise<void>;
   removeCard(): Promise<void>;
 }
 

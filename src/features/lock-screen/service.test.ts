@@ -90,7 +90,7 @@ test('a paused card stays paused during the finish confirmation', async () => {
 test('no timer fires while GPS fixes change the card', async () => {
   const { app, advanceSeconds } = await launchAndStartRide();
   const onTimeout = vi.fn();
-  const liveActivity = { showCard: vi.fn(async () => true), removeCard: vi.fn() };
+  const liveActivity = { showCard: vi.fn(async () => undefined), removeCard: vi.fn() };
   const clock: Clock = { ...app.clock, after: (delayMs) => app.clock.after(delayMs, onTimeout) };
   await createLockScreenService({ ...app, clock, liveActivity });
   app.phone.world.appActive.set(false);
@@ -137,6 +137,16 @@ test('retries a failed start when the app returns to the foreground', async () =
   await app.recorder.pause();
   await advanceSeconds(60);
   expect(getCard(app)).toBeNull();
+  app.phone.world.appActive.set(true);
+  expect(getCard(app)?.paused).toBe(true);
+});
+
+test('a card dismissed during a pause reappears when the app returns to the foreground', async () => {
+  const { app, advanceSeconds } = await launchAndStartRide();
+  await app.recorder.pause();
+  app.phone.world.appActive.set(false);
+  await advanceSeconds(60);
+  app.phone.lockScreen.card.set(null);
   app.phone.world.appActive.set(true);
   expect(getCard(app)?.paused).toBe(true);
 });

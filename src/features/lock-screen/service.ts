@@ -34,16 +34,15 @@ function startUpdates(dependencies: Dependencies, liveActivity: LiveActivity): C
   const cardAtom = createCardAtom(dependencies);
   let lastSentJson: string | undefined;
   let lastSentAtMs = -Infinity;
-  let isCardVisible = false;
   let cancelTimer: Cancel | undefined;
 
-  async function sendCard(card: RideCard) {
+  function sendCard(card: RideCard) {
     lastSentJson = JSON.stringify(card);
     lastSentAtMs = clock.steadyMs();
     const staleAt = card.paused ? undefined : new Date(clock.nowMs() + STALE_TIMEOUT_MS);
     const canStart = store.get(appActiveAtom);
     // showCard rejects if the rider has disabled Live Activities, which needs no message.
-    isCardVisible = await liveActivity.showCard(card, { staleAt, canStart }).catch(() => false);
+    liveActivity.showCard(card, { staleAt, canStart }).catch(() => undefined);
   }
 
   function getTimeUntilDueMs(card: RideCard): number {
@@ -56,7 +55,7 @@ function startUpdates(dependencies: Dependencies, liveActivity: LiveActivity): C
     cancelTimer?.();
     const card = store.get(cardAtom);
     if (!card) return;
-    if (getTimeUntilDueMs(card) <= 0) void sendCard(card);
+    if (getTimeUntilDueMs(card) <= 0) sendCard(card);
 
     const delayMs = getTimeUntilDueMs(card);
     if (delayMs === Infinity) return;
@@ -65,14 +64,15 @@ function startUpdates(dependencies: Dependencies, liveActivity: LiveActivity): C
     cancelTimer = clock.after(delayMs + marginMs, updateCard);
   }
 
-  function retryStart() {
-    if (isCardVisible || !store.get(appActiveAtom)) return;
+  /** The activity may have been dismissed or ended, and can be started only in the foreground. */
+  function resendCard() {
+    if (!store.get(appActiveAtom)) return;
     lastSentJson = undefined;
     updateCard();
   }
 
   const unsubscribeFromCard = store.sub(cardAtom, updateCard);
-  const unsubscribeFromAppState = store.sub(appActiveAtom, retryStart);
+  const unsubscribeFromAppState = store.sub(appActiveAtom, resendCard);
   updateCard();
   return () => {
     unsubscribeFromCard();

@@ -15,7 +15,6 @@ export function createRideActivity(factory: ActivityFactory, rideUrl: string): L
       const [activity] = factory.getInstances();
       if (activity) await activity.update(card, staleAt);
       else if (canStart) factory.start(card, rideUrl, staleAt);
-      return activity !== undefined || canStart;
     },
     async removeCard() {
       await Promise.all(factory.getInstances().map((activity) => activity.end('immediate')));
