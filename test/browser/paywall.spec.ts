@@ -106,3 +106,11 @@ test('the tapped auto-segment mode is applied after the purchase', async ({ app 
   await app.button('Subscribe').click();
   await expect(getAutoSegmentOption(app, 'Distance')).toBeChecked();
 });
+
+test('the locked auto-segments row enables distance splits after the purchase', async ({ app }) => {
+  await app.open();
+  await app.tab('Settings').click();
+  await app.button(/^Split rides automatically/).click();
+  await app.button('Subscribe').click();
+  await expect(getAutoSegmentOption(app, 'Distance')).toBeChecked();
+});

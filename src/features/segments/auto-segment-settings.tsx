@@ -40,7 +40,10 @@ export function AutoSegmentSettings() {
   return (
     <Section title="Auto-segments" note="Lap starts a new segment at any time.">
       {!unlocked && (
-        <Row title="Split rides automatically">
+        <Row
+          title="Split rides automatically"
+          onPress={() => choose.run(autoSegment.mode === 'off' ? 'distance' : autoSegment.mode)}
+        >
           <ProBadge feature="autoSegments" />
         </Row>
       )}
