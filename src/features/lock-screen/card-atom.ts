@@ -1,11 +1,10 @@
 import { atom, type Atom } from 'jotai/vanilla';
-import { selectAtom } from 'jotai/vanilla/utils';
 import type { PagesService } from '../pages/service';
 import type { Recorder } from '../recording/recorder';
 import type { RideCard } from './platform';
 
 export interface CardSources {
-  recorder: Pick<Recorder, 'stateAtom' | 'liveAtom'>;
+  recorder: Pick<Recorder, 'stateAtom' | 'isPausedAtom' | 'liveAtom'>;
   pages: Pick<PagesService, 'phoneAtom' | 'readingAtom'>;
 }
 
@@ -14,10 +13,6 @@ const FIELD_COUNT = 3;
 /** The current card. Null while a recovered ride's log is being replayed. */
 export function createCardAtom({ recorder, pages }: CardSources): Atom<RideCard | null> {
   const hasTotalsAtom = atom((get) => get(recorder.liveAtom) !== null);
-  // In the `finishing` state the ride stays paused or recording, as it was before.
-  const pausedAtom = selectAtom(recorder.stateAtom, (state, wasPaused = false): boolean =>
-    state === 'finishing' ? wasPaused : state === 'paused',
-  );
 
   return atom((get) => {
     if (!get(hasTotalsAtom)) return null;
@@ -26,6 +21,6 @@ export function createCardAtom({ recorder, pages }: CardSources): Atom<RideCard 
       const { label, text, unit } = get(pages.readingAtom(slot));
       return { label, text, unit };
     });
-    return { paused: get(pausedAtom), fields };
+    return { paused: get(recorder.isPausedAtom), fields };
   });
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useAtomValue } from 'jotai';
 import { useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { messageOf } from '@/core/errors';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -26,13 +26,8 @@ export function Checkout({ onMessageShown }: { onMessageShown(): void }) {
   const status = useAtomValue(pro.statusAtom);
   const statusMessage = STATUS_MESSAGES[status];
   const [message, setMessage] = useState<Notice | null>(null);
-  const { run, running } = useCheckout(report);
+  const { run, running } = useCheckout(setMessage);
   const visibleMessage = message ?? statusMessage;
-
-  function report(notice: Notice) {
-    setMessage(notice);
-    AccessibilityInfo.announceForAccessibility(notice.title);
-  }
 
   return (
     <View style={styles.checkout}>
@@ -58,8 +53,8 @@ export function Checkout({ onMessageShown }: { onMessageShown(): void }) {
           style={styles.link}
         />
         <View style={styles.links}>
-          <LegalLink label="Terms of use" url={legalUrls.terms} report={report} />
-          <LegalLink label="Privacy policy" url={legalUrls.privacy} report={report} />
+          <LegalLink label="Terms of use" url={legalUrls.terms} report={setMessage} />
+          <LegalLink label="Privacy policy" url={legalUrls.privacy} report={setMessage} />
         </View>
       </View>
     </View>
