@@ -8,8 +8,6 @@ export const ENTRIES_PER_SLICE = 200;
 
 type Change = (db: Queries) => Promise<void>;
 
-export type LogWriter = ReturnType<typeof createLogWriter>;
-
 /** Holds a running ride's entries and changes in memory until a commit has stored them. */
 export function createLogWriter(database: Database, rideId: string) {
   const changes: Change[] = [];

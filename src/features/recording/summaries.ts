@@ -28,7 +28,6 @@ type FinishWork = (db: Queries, rideId: string) => Promise<void>;
 export type SummariesDeps = Pick<Basics, 'database' | 'clock' | 'reportError'> & {
   rides: RideLibrary;
 };
-export type Summaries = ReturnType<typeof createSummaries>;
 
 /** Turns ended logs into finished rides. Until its last transaction, an attempt changes nothing. */
 export function createSummaries(deps: SummariesDeps) {
