@@ -1,15 +1,10 @@
+import { GpsAltitudeFilter } from './gps-altitude-filter';
 import { LowPassFilter } from './low-pass-filter';
 import type { TimedFix } from './outlier-filter';
 import { SENSOR_TIMEOUT_MS } from './thresholds';
 
 /** The cutoff period, 25 s, is longer than a gust and shorter than a hill. */
 const PRESSURE_TIME_CONSTANT_S = 4;
-
-/** The GPS time constant is proportional to the variance: 3 s at a `vAccM` of 3, and 19 s at 8. */
-const GPS_TIME_CONSTANT_S_PER_M2 = 0.3;
-
-/** Suppresses one-sample spikes and altitudes rounded to whole metres. */
-const MIN_GPS_TIME_CONSTANT_S = 2;
 
 /** GPS altitude errors are correlated for about this long, so one such span is one measurement. */
 const GPS_CORRELATION_TIME_S = 60;
@@ -27,26 +22,24 @@ export class Altimeter {
   relativeAltM: number | null = null;
   private pressureFilter: LowPassFilter | null = null;
   private lastPressureMs = -Infinity;
-  private gpsAltM: number | null = null;
-  private initialGpsAccuracyM = Infinity;
+  private gpsFilter: GpsAltitudeFilter | null = null;
   private lastFixMs = -Infinity;
   /** GPS altitude minus pressure altitude, estimated by a scalar Kalman filter. */
   private offset: { valueM: number; varianceM2: number } | null = null;
 
   addSample(tMs: number, pressureHpa: number | null, fixes: TimedFix[], isTravelling: boolean) {
-    if (tMs - this.lastPressureMs > SENSOR_TIMEOUT_MS) this.pressureFilter = null;
     if (pressureHpa !== null && pressureHpa > 0) this.addPressure(tMs, pressureHpa);
     for (const fix of fixes) this.addFix(fix, isTravelling);
 
     const { pressureFilter, offset } = this;
     if (pressureFilter && offset) this.altM = pressureFilter.output + offset.valueM;
-    else if (this.gpsAltM !== null) this.altM = this.gpsAltM;
+    else if (this.gpsFilter) this.altM = this.gpsFilter.outputM;
   }
 
   /** After a pause the altitude is unknown, but the barometer's calibration is still valid. */
   resetFilters(): void {
     this.altM = this.relativeAltM = null;
-    this.pressureFilter = this.gpsAltM = null;
+    this.pressureFilter = this.gpsFilter = null;
   }
 
   private addPressure(tMs: number, pressureHpa: number): void {
@@ -58,7 +51,7 @@ export class Altimeter {
       this.relativeAltM += this.pressureFilter.addInput(altM, intervalS, PRESSURE_TIME_CONSTANT_S);
     } else {
       this.pressureFilter = new LowPassFilter(altM);
-      this.gpsAltM = null;
+      this.gpsFilter = null;
     }
   }
 
@@ -69,20 +62,14 @@ export class Altimeter {
     this.lastFixMs = tMs;
     this.relativeAltM ??= 0;
 
+    if (tMs - this.lastPressureMs > SENSOR_TIMEOUT_MS) this.pressureFilter = null;
     if (this.pressureFilter) {
       this.updateOffset(fix.altM - this.pressureFilter.output, accuracyM, intervalS);
-    } else if (this.gpsAltM === null || accuracyM < this.initialGpsAccuracyM / 2) {
+    } else if (!this.gpsFilter || accuracyM < this.gpsFilter.initialAccuracyM / 2) {
       // Convergence after a cold start is not ascent, so a much better fix restarts the filter.
-      this.gpsAltM = fix.altM;
-      this.initialGpsAccuracyM = accuracyM;
+      this.gpsFilter = new GpsAltitudeFilter(tMs, fix.altM, accuracyM);
     } else if (isTravelling) {
-      const timeConstantS = Math.max(
-        MIN_GPS_TIME_CONSTANT_S,
-        GPS_TIME_CONSTANT_S_PER_M2 * accuracyM * accuracyM,
-      );
-      const changeM = ((fix.altM - this.gpsAltM) * intervalS) / (intervalS + timeConstantS);
-      this.gpsAltM += changeM;
-      this.relativeAltM += changeM;
+      this.relativeAltM += this.gpsFilter.addAltitude(tMs, fix.altM, accuracyM);
     }
   }
 

@@ -1,4 +1,4 @@
-const HYSTERESIS_M = 3;
+export const HYSTERESIS_M = 3;
 
 /** Counts a climb or a descent in full, from trough to peak, once it reaches `HYSTERESIS_M`. */
 export class AscentHysteresis {

@@ -18,6 +18,27 @@ describe('noise-free fixes', () => {
     expect(runEngine(log).totals.distanceM).toBeCloseTo(800);
   });
 
+  test.each([NO_SPEED, { speedMps: 3.2 }, { speedMps: null, hAccM: 25 }])(
+    'hairpins give the plain sum of their steps: %o',
+    (fix) => {
+      const log = new LogBuilder();
+      for (const turnDegreesPerS of [30, -30, 30, -30]) {
+        log.addSamples({ durationS: 24, speedMps: 3, fix });
+        log.addSamples({ durationS: 6, speedMps: 3, fix, turnDegreesPerS });
+      }
+      expect(runEngine(log).totals.distanceM).toBeCloseTo(360);
+    },
+  );
+
+  test.each([5, 25])('8 m advances in a queue count at an accuracy of %i m', (hAccM) => {
+    const log = new LogBuilder();
+    for (let index = 0; index < 10; index++) {
+      log.addSamples({ durationS: 4, speedMps: 2, fix: { hAccM } });
+      log.addSamples({ durationS: 10, speedMps: 0, fix: { hAccM } });
+    }
+    expect(runEngine(log).totals).toMatchObject({ distanceM: expect.closeTo(80), movingTimeS: 40 });
+  });
+
   test.each([1, 10])('a 200 m walk with no reported speed and a fix every %i s', (intervalS) => {
     const log = new LogBuilder().addSamples({
       durationS: 160,
@@ -159,6 +180,16 @@ describe('speed', () => {
       .addSamples(RIDING)
       .addSamples({ durationS: 2, speedMps: 3, fix: { speedMps } });
     expect(runEngine(log).live.now.speedMps).toBeCloseTo((3 * 8 + 2 * 3) / 5);
+  });
+
+  test('follows a hairpin without a reported speed', () => {
+    const log = new LogBuilder().addSamples({ ...RIDING, turnDegreesPerS: 40, fix: NO_SPEED });
+    expect(runEngine(log).live.now.speedMps).toBeCloseTo(8);
+  });
+
+  test('has a maximum at a steady accuracy of 25 m without a reported speed', () => {
+    const log = new LogBuilder().addSamples({ ...RIDING, fix: { speedMps: null, hAccM: 25 } });
+    expect(runEngine(log).totals.maxSpeedMps).toBeCloseTo(8);
   });
 
   test('is 0 below 0.8 m/s', () => {

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { createDrift, LogBuilder, runEngine } from '@test/support/log-builder';
+import { createDrift, LogBuilder, runEngine, type SampleOptions } from '@test/support/log-builder';
 import { AscentHysteresis } from './ascent-hysteresis';
 
 const LEVEL = { durationS: 100, speedMps: 5 };
@@ -90,6 +90,81 @@ describe('ascent', () => {
       .addSamples({ ...LEVEL, hasBarometer: true, hasGps: false, gradePercent: 4 })
       .addSamples({ ...LEVEL, hasBarometer: true, hasGps: false });
     expect(runEngine(log).totals.ascentM).toBeCloseTo(20, 0);
+  });
+
+  test('the barometer measures it with a wheel sensor and no GPS', () => {
+    const wheelOnly = { ...LEVEL, hasBarometer: true, hasWheelSensor: true, hasGps: false };
+    const log = new LogBuilder()
+      .addSamples({ ...wheelOnly, gradePercent: 5 })
+      .addSamples(wheelOnly);
+    expect(Math.abs(runEngine(log).totals.ascentM - 25)).toBeLessThan(3);
+  });
+
+  test('the barometer measures it with a sample every 20 s', () => {
+    const sparse = { ...LEVEL, hasBarometer: true, intervalS: 20 };
+    const log = new LogBuilder().addSamples({ ...sparse, gradePercent: 5 }).addSamples(sparse);
+    expect(runEngine(log).totals.ascentM).toBeCloseTo(25, 0);
+  });
+
+  test.each([true, false])('pushing below 0.8 m/s is counted (barometer: %s)', (hasBarometer) => {
+    const log = new LogBuilder()
+      .addSamples({ durationS: 600, speedMps: 0.6, gradePercent: 25, hasBarometer })
+      .addSamples({ ...LEVEL, hasBarometer });
+    expect(runEngine(log).totals.ascentM).toBeCloseTo(90, 0);
+  });
+});
+
+describe('ascent without a barometer', () => {
+  /** One hour at 7 m/s over 15 hills, each 840 m up and 840 m down. */
+  function measureAscentM(gradePercent: number, options: Partial<SampleOptions>) {
+    const log = new LogBuilder();
+    for (let index = 0; index < 15; index++) {
+      log.addSamples({ durationS: 120, speedMps: 7, gradePercent, ...options });
+      log.addSamples({ durationS: 120, speedMps: 7, gradePercent: -gradePercent, ...options });
+    }
+    return runEngine(log).totals.ascentM;
+  }
+
+  function createDriftOptions(seed: number) {
+    const nextAltM = createDrift(seed, 5, 90);
+    return { fix: { vAccM: 8 }, getError: () => ({ gpsAltM: nextAltM() }) };
+  }
+
+  test.each([null, 3, 40])('noise-free hills are within 5%% at a vAccM of %s', (vAccM) => {
+    expect(measureAscentM(5, { fix: { vAccM } }) / 630).toBeCloseTo(1, 1);
+  });
+
+  test.each([1, 2, 3])('hills with 5 m of drift are within 15%% (seed %i)', (seed) => {
+    expect(Math.abs(measureAscentM(5, createDriftOptions(seed)) / 630 - 1)).toBeLessThan(0.15);
+  });
+
+  test.each([1, 2, 3])('a level hour with 5 m of drift adds under 75 m (seed %i)', (seed) => {
+    expect(measureAscentM(0, createDriftOptions(seed))).toBeLessThan(75);
+  });
+});
+
+describe.each([
+  { name: 'outdoors', source: 'pressureAltM', hasBarometer: true, hasGps: true },
+  { name: 'indoors', source: 'pressureAltM', hasBarometer: true, hasGps: false },
+  { name: 'without a barometer', source: 'gpsAltM', hasBarometer: false, hasGps: true },
+])('12 m of altitude drift during a one-hour stop $name', ({ source, hasBarometer, hasGps }) => {
+  const log = new LogBuilder()
+    .addSamples({ ...LEVEL, hasBarometer })
+    .addSamples({
+      durationS: 3600,
+      speedMps: 0,
+      hasBarometer,
+      hasGps,
+      getError: (elapsedS) => ({ [source]: elapsedS / 300 }),
+    })
+    .addSamples({ ...LEVEL, durationS: 8, hasBarometer, getError: () => ({ [source]: 12 }) });
+
+  test('adds no ascent', () => {
+    expect(runEngine(log).totals.ascentM).toBe(0);
+  });
+
+  test('adds no grade', () => {
+    expect(runEngine(log).live.now.gradePercent).toBeCloseTo(0, 0);
   });
 });
 

@@ -167,7 +167,7 @@ class Engine implements RideEngine {
   private addInstantValues(accumulator: Accumulator, motion: Motion): void {
     accumulator.updateSensorMaxima(this.sensors);
     accumulator.addAltitude(motion.altM, motion.altitudeChangeM);
-    if (motion.isSpeedCorroborated) accumulator.addSpeed(motion.speedMps!);
+    accumulator.addSpeed(motion.corroboratedSpeedMps);
   }
 
   private addTrackPoint(tMs: number, { altM, speedMps, hasValidFix }: Motion): void {

@@ -3,11 +3,12 @@ import type { Fix } from '../ride/log';
 import type { Movement } from './accumulator';
 import { Chord, type ProjectedFixListener } from './chord';
 import { GpsSpeedometer } from './gps-speedometer';
+import { NoiseEstimator } from './noise-estimator';
 import type { AcceptedFix, TimedFix } from './outlier-filter';
 import { MAX_ACCURACY_M, MAX_SPEED_MPS, MIN_MOVING_SPEED_MPS, SPEED_WINDOW_MS } from './thresholds';
 
 /** At this length, the gain from noise and the loss from cut corners are both about 0.2%. */
-const CHORD_LENGTH_TO_ACCURACY_RATIO = 3;
+const CHORD_LENGTH_TO_NOISE_RATIO = 3;
 
 /** A step that matches the speed within this tolerance is noise-free, and is a chord by itself. */
 const NOISE_FREE_TOLERANCE_MPS = 0.05;
@@ -25,12 +26,13 @@ export class GpsOdometer {
   latest: TimedFix;
   isMoving = false;
   chord: Chord;
+  private readonly noise = new NoiseEstimator();
   private lastStopped: TimedFix;
   /** The time of the last fix within the uncertainty of `lastStopped`. */
   private lastNearStopMs: number;
 
   constructor(
-    first: TimedFix,
+    first: AcceptedFix,
     private readonly onProjectedFix: ProjectedFixListener,
   ) {
     this.speedometer = new GpsSpeedometer(first);
@@ -53,7 +55,8 @@ export class GpsOdometer {
     const previousMs = this.latest.tMs;
     const endMs = current.tMs;
     this.latest = current;
-    speedometer.addFix(current);
+    if (this.isMoving) this.noise.addResidual(current.lateralOffsetM, current.fix.hAccM);
+    speedometer.addFix(current, this.isMoving ? this.noise.noiseFraction : 1);
     const anchorDistanceM = distanceBetweenM(this.chord.anchor, current.fix);
 
     if (this.isJump(previousMs, anchorDistanceM)) {
@@ -96,7 +99,8 @@ export class GpsOdometer {
   private detectStart(): boolean {
     const { tMs, fix } = this.latest;
     const displacementM = distanceBetweenM(this.lastStopped.fix, fix);
-    if (this.speedometer.isReported) return displacementM >= fix.hAccM;
+    const { isReported, corroboratedSpeedMps } = this.speedometer;
+    if (isReported) return displacementM >= fix.hAccM || corroboratedSpeedMps > 0;
     if (displacementM < getUncertaintyM(this.lastStopped.fix, fix)) this.lastNearStopMs = tMs;
     return tMs - this.lastNearStopMs >= START_DEBOUNCE_MS;
   }
@@ -107,8 +111,8 @@ export class GpsOdometer {
     const addedM = chord.addFix(latest, anchorDistanceM);
     const speedErrorMps = Math.abs(speedometer.stepSpeedMps - speedometer.speedMps);
     const isNoiseFree = speedErrorMps < NOISE_FREE_TOLERANCE_MPS;
-    const accuracyM = Math.max(chord.anchor.hAccM, latest.fix.hAccM);
-    if (isNoiseFree || anchorDistanceM >= CHORD_LENGTH_TO_ACCURACY_RATIO * accuracyM) chord.close();
+    const noiseM = Math.max(chord.anchor.hAccM, latest.fix.hAccM) * this.noise.noiseFraction;
+    if (isNoiseFree || anchorDistanceM >= CHORD_LENGTH_TO_NOISE_RATIO * noiseM) chord.close();
     return addedM;
   }
 

@@ -11,7 +11,7 @@ import { isValidFix, OutlierFilter } from './outlier-filter';
 export interface Motion {
   movement: Movement | null;
   speedMps: number | null;
-  isSpeedCorroborated: boolean;
+  corroboratedSpeedMps: number;
   altM: number | null;
   /** Positive for ascent, negative for descent. */
   altitudeChangeM: number;
@@ -48,19 +48,19 @@ export class MotionTracker {
 
     const movement = odometer.addSample(sample, acceptedFixes);
     if (movement) this.distanceM += movement.distanceM;
-    const { isTravelling } = odometer;
+    const { travelState } = odometer;
 
-    altimeter.addSample(tMs, sample.pressureHpa, acceptedFixes, isTravelling);
+    altimeter.addSample(tMs, sample.pressureHpa, acceptedFixes, travelState === 'moving');
     const { altM, relativeAltM } = altimeter;
     const altitudeChangeM =
       relativeAltM === null
         ? 0
-        : elevation.addAltitude(tMs, this.distanceM, relativeAltM, isTravelling);
+        : elevation.addAltitude(tMs, this.distanceM, relativeAltM, travelState);
 
     return {
       movement,
       speedMps: odometer.getSpeedMps(tMs),
-      isSpeedCorroborated: odometer.isSpeedCorroborated(tMs),
+      corroboratedSpeedMps: odometer.getCorroboratedSpeedMps(tMs),
       altM,
       altitudeChangeM,
       hasValidFix: fix !== null,

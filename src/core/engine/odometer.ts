@@ -6,6 +6,12 @@ import type { AcceptedFix } from './outlier-filter';
 import { MIN_MOVING_SPEED_MPS, SPEED_WINDOW_MS } from './thresholds';
 import { WheelOdometer } from './wheel-odometer';
 
+/** Few tunnels take longer. A rider without fixes for this long has probably gone indoors. */
+const TUNNEL_TIMEOUT_MS = 300_000;
+
+/** Whether the position is changing. It is never `moving` on a trainer, and `unknown` without fixes. */
+export type TravelState = 'moving' | 'stopped' | 'unknown';
+
 /**
  * Distance, speed and moving time between two pauses. A rotating wheel has priority over GPS, and
  * each source counts only what the other has not.
@@ -13,8 +19,7 @@ import { WheelOdometer } from './wheel-odometer';
 export class Odometer {
   /** Null until a fix is accepted. */
   gps: GpsOdometer | null = null;
-  /** Whether the position is changing. It is false on a trainer. */
-  isTravelling = false;
+  travelState: TravelState = 'unknown';
   private readonly wheel: WheelOdometer;
   private countedUntilMs: number;
   /** Wheel distance that the next GPS movement will also contain. */
@@ -34,7 +39,7 @@ export class Odometer {
     const wasWheelActive = this.isWheelActive(tMs);
     const gpsMovement = this.addFixes(acceptedFixes);
     this.gps?.chord.closeIfExpired(tMs);
-    this.isTravelling = gpsMovement !== null || this.gps?.isMoving === true;
+    this.travelState = gpsMovement ? 'moving' : this.inferTravelState(tMs);
     if (gpsMovement) {
       gpsMovement.distanceM = Math.max(0, gpsMovement.distanceM - this.overlapM);
       this.fallback = joinMovements(this.fallback, gpsMovement);
@@ -67,11 +72,23 @@ export class Odometer {
     return speedMps < MIN_MOVING_SPEED_MPS ? 0 : speedMps;
   }
 
-  /** Whether the speed was measured at `nowMs` and can count as a maximum. */
-  isSpeedCorroborated(nowMs: number): boolean {
+  /** The speed measured at `nowMs` that can count as a maximum, or 0. */
+  getCorroboratedSpeedMps(nowMs: number): number {
+    const { gps, wheel } = this;
+    if (this.isWheelActive(nowMs)) {
+      return wheel.lastReadingMs === nowMs && wheel.speedMps >= MIN_MOVING_SPEED_MPS
+        ? wheel.speedMps
+        : 0;
+    }
+    return gps?.latest.tMs === nowMs && gps.isMoving ? gps.speedometer.corroboratedSpeedMps : 0;
+  }
+
+  private inferTravelState(nowMs: number): TravelState {
     const { gps } = this;
-    if (this.isWheelActive(nowMs)) return this.wheel.lastReadingMs === nowMs;
-    return gps?.latest.tMs === nowMs && gps.isMoving && gps.speedometer.isCorroborated;
+    if (!gps) return 'unknown';
+    const fixAgeMs = nowMs - gps.latest.tMs;
+    if (gps.isMoving) return fixAgeMs <= TUNNEL_TIMEOUT_MS ? 'moving' : 'unknown';
+    return fixAgeMs <= SPEED_WINDOW_MS ? 'stopped' : 'unknown';
   }
 
   private isWheelActive(nowMs: number): boolean {

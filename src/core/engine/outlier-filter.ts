@@ -14,8 +14,11 @@ export interface TimedFix {
 }
 
 export interface AcceptedFix extends TimedFix {
-  /** Distance over time from the previous accepted fix, or 0 for the first. */
+  /** The distance from the previous accepted fix, or 0 for the first. */
+  stepM: number;
   stepSpeedMps: number;
+  /** The offset to the left of the previous step's heading. */
+  lateralOffsetM: number;
 }
 
 interface Vector {
@@ -71,7 +74,10 @@ export class OutlierFilter {
   private addInitialFix(current: TimedFix): AcceptedFix[] {
     const first = this.pending.pop();
     if (first && isReachable(first, current)) {
-      return [{ ...first, stepSpeedMps: 0 }, this.acceptFix(first, current)];
+      return [
+        { ...first, stepM: 0, stepSpeedMps: 0, lateralOffsetM: 0 },
+        this.acceptFix(first, current),
+      ];
     }
     this.pending.push(current);
     return [];
@@ -101,9 +107,15 @@ export class OutlierFilter {
     displacementM = getDisplacementM(previous.fix, fix),
   ): AcceptedFix {
     const intervalS = (tMs - previous.tMs) / 1000;
-    this.velocityMps.east = displacementM.east / intervalS;
-    this.velocityMps.north = displacementM.north / intervalS;
-    this.lastAccepted = { tMs, fix, stepSpeedMps: getLength(displacementM) / intervalS };
+    const { velocityMps } = this;
+    const { east, north } = displacementM;
+    const previousSpeedMps = this.lastAccepted?.stepSpeedMps ?? 0;
+    const crossProduct = velocityMps.east * north - velocityMps.north * east;
+    const lateralOffsetM = previousSpeedMps > 0 ? crossProduct / previousSpeedMps : 0;
+    const stepM = getLength(displacementM);
+    velocityMps.east = east / intervalS;
+    velocityMps.north = north / intervalS;
+    this.lastAccepted = { tMs, fix, stepM, stepSpeedMps: stepM / intervalS, lateralOffsetM };
     return this.lastAccepted;
   }
 }

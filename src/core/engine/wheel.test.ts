@@ -41,6 +41,17 @@ test('GPS altitude drift on a trainer adds no ascent', () => {
   expect(runEngine(log).totals.ascentM).toBe(0);
 });
 
+test.each([true, false])('a change of weather on a trainer adds no ascent (GPS: %s)', (hasGps) => {
+  const log = new LogBuilder().addSamples({
+    ...TRAINER,
+    durationS: 3600,
+    hasGps,
+    hasBarometer: true,
+    getError: (elapsedS) => ({ pressureAltM: elapsedS / 300 }),
+  });
+  expect(runEngine(log).totals.ascentM).toBe(0);
+});
+
 test('the wheel has priority over a moving GPS', () => {
   const log = new LogBuilder().addSamples({ ...GPS_ONLY, readings: TRAINER.readings });
   expect(runEngine(log).totals.distanceM).toBe(900);
