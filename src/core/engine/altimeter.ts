@@ -1,3 +1,4 @@
+import type { Fix } from '../ride/log';
 import { GpsAltitudeFilter } from './gps-altitude-filter';
 import { LowPassFilter } from './low-pass-filter';
 import type { TimedFix } from './outlier-filter';
@@ -7,7 +8,10 @@ import { SENSOR_TIMEOUT_MS } from './thresholds';
 const PRESSURE_TIME_CONSTANT_S = 4;
 
 /** GPS altitude errors are correlated for about this long, so one such span is one measurement. */
-const GPS_CORRELATION_TIME_S = 60;
+const GPS_CORRELATION_TIME_MS = 60_000;
+
+/** Fixes that are closer together have almost the same error, so they add no information. */
+const CALIBRATION_INTERVAL_MS = 5000;
 
 /** Weather changes pressure altitude by about 5 m in an hour. */
 const WEATHER_VARIANCE_M2_PER_S = 5 ** 2 / 3600;
@@ -27,22 +31,13 @@ export class Altimeter {
   /** GPS altitude minus pressure altitude, estimated by a scalar Kalman filter. */
   private offset: { valueM: number; varianceM2: number } | null = null;
 
-  addSample(tMs: number, pressureHpa: number | null, fixes: TimedFix[], isTravelling: boolean) {
-    if (pressureHpa !== null && pressureHpa > 0) this.addPressure(tMs, pressureHpa);
-    for (const fix of fixes) this.addFix(fix, isTravelling);
-
-    const { pressureFilter, offset } = this;
-    if (pressureFilter && offset) this.altM = pressureFilter.output + offset.valueM;
-    else if (this.gpsFilter) this.altM = this.gpsFilter.outputM;
-  }
-
   /** After a pause the altitude is unknown, but the barometer's calibration is still valid. */
   resetFilters(): void {
     this.altM = this.relativeAltM = null;
     this.pressureFilter = this.gpsFilter = null;
   }
 
-  private addPressure(tMs: number, pressureHpa: number): void {
+  addPressure(tMs: number, pressureHpa: number): void {
     const altM = getStandardAltitudeM(pressureHpa);
     const intervalS = (tMs - this.lastPressureMs) / 1000;
     this.lastPressureMs = tMs;
@@ -53,38 +48,51 @@ export class Altimeter {
       this.pressureFilter = new LowPassFilter(altM);
       this.gpsFilter = null;
     }
+    if (this.offset) this.altM = this.pressureFilter.output + this.offset.valueM;
   }
 
-  private addFix({ tMs, fix }: TimedFix, isTravelling: boolean): void {
+  addFix({ tMs, fix }: TimedFix, isTravelling: boolean): void {
     if (fix.altM === null) return;
-    const accuracyM = Math.max(1, fix.vAccM ?? VERTICAL_TO_HORIZONTAL_ERROR * fix.hAccM);
-    const intervalS = (tMs - this.lastFixMs) / 1000;
-    this.lastFixMs = tMs;
-    this.relativeAltM ??= 0;
-
     if (tMs - this.lastPressureMs > SENSOR_TIMEOUT_MS) this.pressureFilter = null;
-    if (this.pressureFilter) {
-      this.updateOffset(fix.altM - this.pressureFilter.output, accuracyM, intervalS);
-    } else if (!this.gpsFilter || accuracyM < this.gpsFilter.initialAccuracyM / 2) {
-      // Convergence after a cold start is not ascent, so a much better fix restarts the filter.
-      this.gpsFilter = new GpsAltitudeFilter(tMs, fix.altM, accuracyM);
-    } else if (isTravelling) {
-      this.relativeAltM += this.gpsFilter.addAltitude(tMs, fix.altM, accuracyM);
+    if (!this.pressureFilter) {
+      this.filterGpsAltitude(tMs, fix.altM, getVerticalAccuracyM(fix), isTravelling);
+    } else if (tMs - this.lastCalibrationMs >= CALIBRATION_INTERVAL_MS) {
+      const { output } = this.pressureFilter;
+      this.altM = output + this.updateOffset(tMs, fix.altM - output, getVerticalAccuracyM(fix));
     }
   }
 
-  private updateOffset(measuredM: number, accuracyM: number, intervalS: number): void {
+  private filterGpsAltitude(tMs: number, altM: number, accuracyM: number, isTravelling: boolean) {
+    this.relativeAltM ??= 0;
+    // Convergence after a cold start is not ascent, so a much better fix restarts the filter.
+    if (!this.gpsFilter || accuracyM < this.gpsFilter.initialAccuracyM / 2) {
+      this.gpsFilter = new GpsAltitudeFilter(tMs, altM, accuracyM);
+    } else if (isTravelling) {
+      this.relativeAltM += this.gpsFilter.addAltitude(tMs, altM, accuracyM);
+    }
+    this.altM = this.gpsFilter.outputM;
+  }
+
+  /** Returns the new offset. */
+  private updateOffset(tMs: number, measuredM: number, accuracyM: number): number {
     const { offset } = this;
-    const measuredVarianceM2 = accuracyM * accuracyM * GPS_CORRELATION_TIME_S;
+    const intervalS = (tMs - this.lastCalibrationMs) / 1000;
+    this.lastCalibrationMs = tMs;
+    const measuredVarianceM2 = (accuracyM ** 2 * GPS_CORRELATION_TIME_MS) / CALIBRATION_INTERVAL_MS;
     if (!offset) {
       this.offset = { valueM: measuredM, varianceM2: measuredVarianceM2 };
-      return;
+      return measuredM;
     }
     const priorVarianceM2 = offset.varianceM2 + WEATHER_VARIANCE_M2_PER_S * intervalS;
     const gain = priorVarianceM2 / (priorVarianceM2 + measuredVarianceM2);
     offset.valueM += (measuredM - offset.valueM) * gain;
     offset.varianceM2 = measuredVarianceM2 * gain;
+    return offset.valueM;
   }
+}
+
+function getVerticalAccuracyM({ vAccM, hAccM }: Fix): number {
+  return Math.max(1, vAccM ?? VERTICAL_TO_HORIZONTAL_ERROR * hAccM);
 }
 
 /** The International Standard Atmosphere. */

@@ -1,11 +1,17 @@
-import { degreesEast } from '../geo/position';
+import { degreesEast, type Position } from '../geo/position';
 import type { Fix } from '../ride/log';
 import type { TimedFix } from './outlier-filter';
 
 /** Limits the curvature that one chord omits, and the fixes buffered for it. */
 export const CHORD_TIMEOUT_MS = 10_000;
 
-export type ProjectedFixListener = (projected: TimedFix) => void;
+/** A fix with its position on the chord. */
+export interface ProjectedFix extends TimedFix, Position {
+  /** The distance along the chord. */
+  offsetM: number;
+}
+
+export type ProjectedFixListener = (projected: ProjectedFix) => void;
 
 /**
  * The straight line along which distance is being measured. When it closes, its fixes are projected
@@ -16,7 +22,7 @@ export class Chord {
   /** The fix farthest from `anchor`. */
   end: TimedFix;
   lengthM = 0;
-  private pending: { timedFix: TimedFix; offsetM: number }[] = [];
+  private pending: ProjectedFix[] = [];
 
   constructor(
     start: TimedFix,
@@ -24,7 +30,7 @@ export class Chord {
   ) {
     this.anchor = start.fix;
     this.end = start;
-    onProjectedFix(start);
+    this.addFix(start, 0);
   }
 
   /** Returns the length added, which is 0 unless `current` is the new farthest fix. */
@@ -34,31 +40,33 @@ export class Chord {
       this.end = current;
       this.lengthM = anchorDistanceM;
     }
-    this.pending.push({ timedFix: current, offsetM: this.lengthM });
+    const { tMs, fix } = current;
+    this.pending.push({ tMs, fix, lat: fix.lat, lon: fix.lon, offsetM: this.lengthM });
     if (this.lengthM === 0) this.close();
     return addedM;
   }
 
   closeIfExpired(nowMs: number): void {
     const oldest = this.pending[0];
-    if (oldest && nowMs - oldest.timedFix.tMs >= CHORD_TIMEOUT_MS) this.close();
+    if (oldest && nowMs - oldest.tMs >= CHORD_TIMEOUT_MS) this.close();
   }
 
   /** Emits the buffered fixes and starts the next chord at `end`. */
   close(): void {
-    for (const { timedFix, offsetM } of this.pending) {
-      this.onProjectedFix(timedFix === this.end ? timedFix : this.projectFix(timedFix, offsetM));
+    for (const projected of this.pending) {
+      if (projected.tMs !== this.end.tMs) this.moveOntoChord(projected);
+      this.onProjectedFix(projected);
     }
     this.pending = [];
     this.anchor = this.end.fix;
     this.lengthM = 0;
   }
 
-  private projectFix({ tMs, fix }: TimedFix, offsetM: number): TimedFix {
-    const { anchor, end } = this;
-    const fraction = offsetM === 0 ? 0 : offsetM / this.lengthM;
-    const lat = anchor.lat + (end.fix.lat - anchor.lat) * fraction;
-    const unwrappedLon = anchor.lon + degreesEast(anchor.lon, end.fix.lon) * fraction;
-    return { tMs, fix: { ...fix, lat, lon: degreesEast(0, unwrappedLon) } };
+  private moveOntoChord(projected: ProjectedFix): void {
+    const { anchor } = this;
+    const { lat, lon } = this.end.fix;
+    const fraction = projected.offsetM === 0 ? 0 : projected.offsetM / this.lengthM;
+    projected.lat = anchor.lat + (lat - anchor.lat) * fraction;
+    projected.lon = degreesEast(0, anchor.lon + degreesEast(anchor.lon, lon) * fraction);
   }
 }

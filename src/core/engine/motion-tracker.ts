@@ -25,7 +25,7 @@ type MotionValues = Pick<
 
 /** The position and altitude pipeline between two pauses. */
 export class MotionTracker {
-  private readonly outlierFilter = new OutlierFilter();
+  private readonly outlierFilter: OutlierFilter;
   private readonly elevation = new ElevationTracker();
   private readonly odometer: Odometer;
   private lastFixMs = -Infinity;
@@ -37,25 +37,29 @@ export class MotionTracker {
     onProjectedFix: ProjectedFixListener,
   ) {
     this.odometer = new Odometer(startMs, onProjectedFix);
+    this.outlierFilter = new OutlierFilter((accepted) => {
+      const hasMoved = this.odometer.addFix(accepted);
+      altimeter.addFix(accepted, hasMoved);
+    });
   }
 
   addSample(sample: Sample): Motion {
     const { odometer, altimeter, elevation } = this;
-    const { tMs } = sample;
-    const fix = sample.fix && tMs > this.lastFixMs && isValidFix(sample.fix) ? sample.fix : null;
-    if (fix) this.lastFixMs = tMs;
-    const acceptedFixes = fix ? this.outlierFilter.addFix({ tMs, fix }) : [];
+    const { tMs, fix, pressureHpa } = sample;
+    if (pressureHpa !== null && pressureHpa > 0) altimeter.addPressure(tMs, pressureHpa);
+    const hasValidFix = fix !== null && tMs > this.lastFixMs && isValidFix(fix);
+    if (hasValidFix) {
+      this.lastFixMs = tMs;
+      this.outlierFilter.addFix(tMs, fix);
+    }
 
-    const movement = odometer.addSample(sample, acceptedFixes);
+    const movement = odometer.addSample(sample);
     if (movement) this.distanceM += movement.distanceM;
-    const { travelState } = odometer;
-
-    altimeter.addSample(tMs, sample.pressureHpa, acceptedFixes, travelState === 'moving');
     const { altM, relativeAltM } = altimeter;
     const altitudeChangeM =
       relativeAltM === null
         ? 0
-        : elevation.addAltitude(tMs, this.distanceM, relativeAltM, travelState);
+        : elevation.addAltitude(tMs, this.distanceM, relativeAltM, odometer.travelState);
 
     return {
       movement,
@@ -63,7 +67,7 @@ export class MotionTracker {
       corroboratedSpeedMps: odometer.getCorroboratedSpeedMps(tMs),
       altM,
       altitudeChangeM,
-      hasValidFix: fix !== null,
+      hasValidFix,
     };
   }
 

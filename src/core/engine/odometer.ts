@@ -22,6 +22,8 @@ export class Odometer {
   travelState: TravelState = 'unknown';
   private readonly wheel: WheelOdometer;
   private countedUntilMs: number;
+  private hasNewFix = false;
+  private newGpsMovement: Movement | null = null;
   /** Wheel distance that the next GPS movement will also contain. */
   private overlapM = 0;
   /** GPS movement since the last wheel rotation. It is counted if the wheel times out. */
@@ -35,16 +37,28 @@ export class Odometer {
     this.countedUntilMs = startMs;
   }
 
-  addSample({ tMs, wheelM, wheelSpeedMps }: Sample, acceptedFixes: AcceptedFix[]): Movement | null {
+  /** Returns whether the position changed. The next `addSample` call counts the movement. */
+  addFix(accepted: AcceptedFix): boolean {
+    const movement = this.gps?.addFix(accepted);
+    this.gps ??= new GpsOdometer(accepted, this.onProjectedFix);
+    this.hasNewFix = true;
+    if (!movement) return false;
+    this.newGpsMovement = joinMovements(this.newGpsMovement, movement);
+    return true;
+  }
+
+  addSample({ tMs, wheelM, wheelSpeedMps }: Sample): Movement | null {
+    const { newGpsMovement: gpsMovement, hasNewFix } = this;
+    this.newGpsMovement = null;
+    this.hasNewFix = false;
     const wasWheelActive = this.isWheelActive(tMs);
-    const gpsMovement = this.addFixes(acceptedFixes);
     this.gps?.chord.closeIfExpired(tMs);
     this.travelState = gpsMovement ? 'moving' : this.inferTravelState(tMs);
     if (gpsMovement) {
       gpsMovement.distanceM = Math.max(0, gpsMovement.distanceM - this.overlapM);
       this.fallback = joinMovements(this.fallback, gpsMovement);
     }
-    if (acceptedFixes.length > 0) this.overlapM = 0;
+    if (hasNewFix) this.overlapM = 0;
 
     const wheelMovement =
       wheelM === null ? null : this.wheel.addReading(tMs, wheelM, wheelSpeedMps);
@@ -52,7 +66,7 @@ export class Odometer {
     if (gpsMovement && !wasWheelActive) return this.takeFallback();
     if (!wheelMovement) return null;
 
-    if (acceptedFixes.length === 0) this.overlapM += wheelMovement.distanceM;
+    if (!hasNewFix) this.overlapM += wheelMovement.distanceM;
     this.fallback = null;
     this.countedUntilMs = tMs;
     return wheelMovement;
@@ -93,19 +107,6 @@ export class Odometer {
 
   private isWheelActive(nowMs: number): boolean {
     return nowMs - this.wheel.lastRotationMs <= SPEED_WINDOW_MS;
-  }
-
-  private addFixes(fixes: AcceptedFix[]): Movement | null {
-    let total: Movement | null = null;
-    for (const fix of fixes) {
-      if (this.gps) {
-        const movement = this.gps.addFix(fix);
-        if (movement) total = joinMovements(total, movement);
-      } else {
-        this.gps = new GpsOdometer(fix, this.onProjectedFix);
-      }
-    }
-    return total;
   }
 
   private takeFallback(): Movement {

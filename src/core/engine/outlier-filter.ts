@@ -8,6 +8,8 @@ const MAX_VELOCITY_CHANGE_MPS = 10;
 /** A multipath error lasts a few seconds. An offset that persists for this long is real. */
 export const OUTLIER_TIMEOUT_MS = 10_000;
 
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
 export interface TimedFix {
   tMs: number;
   fix: Fix;
@@ -21,11 +23,6 @@ export interface AcceptedFix extends TimedFix {
   lateralOffsetM: number;
 }
 
-interface Vector {
-  east: number;
-  north: number;
-}
-
 export function isValidFix({ lat, lon, hAccM }: Fix): boolean {
   return hAccM >= 0 && hAccM <= MAX_ACCURACY_M && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
 }
@@ -36,87 +33,85 @@ export function isValidFix({ lat, lon, hAccM }: Fix): boolean {
  */
 export class OutlierFilter {
   private lastAccepted: AcceptedFix | null = null;
-  private readonly velocityMps: Vector = { east: 0, north: 0 };
-  /** The previous fix's offset from its predicted position. */
-  private residualM: Vector = { east: 0, north: 0 };
+  private velocityEastMps = 0;
+  private velocityNorthMps = 0;
   private pending: TimedFix[] = [];
+  /** The last pending fix's offset from its predicted position. */
+  private residualEastM = 0;
+  private residualNorthM = 0;
 
-  /** Returns the fixes that are now accepted, oldest first. `tMs` must increase between calls. */
-  addFix(current: TimedFix): AcceptedFix[] {
-    const { lastAccepted, velocityMps } = this;
-    if (!lastAccepted) return this.addInitialFix(current);
+  constructor(private readonly onAcceptedFix: (accepted: AcceptedFix) => void) {}
 
-    const intervalS = (current.tMs - lastAccepted.tMs) / 1000;
-    const displacementM = getDisplacementM(lastAccepted.fix, current.fix);
-    const residualM = {
-      east: displacementM.east - velocityMps.east * intervalS,
-      north: displacementM.north - velocityMps.north * intervalS,
-    };
-    if (this.pending.length > 0 && !this.continuesPending(current, residualM)) this.pending = [];
-    this.residualM = residualM;
-
-    const distanceM = getLength(displacementM);
-    const toleranceM = getToleranceM(lastAccepted.fix, current.fix, intervalS);
-    // Turning and braking increase the residual, but never the distance.
-    const isPlausible =
-      distanceM <= MAX_SPEED_MPS * intervalS &&
-      (getLength(residualM) <= toleranceM || distanceM <= lastAccepted.stepSpeedMps * intervalS);
-    if (isPlausible && this.pending.length === 0) {
-      return [this.acceptFix(lastAccepted, current, displacementM)];
-    }
-
-    this.pending.push(current);
-    const hasTimedOut = current.tMs - this.pending[0]!.tMs >= OUTLIER_TIMEOUT_MS;
-    return hasTimedOut ? this.acceptPending(lastAccepted) : [];
+  /** `tMs` must increase between calls. */
+  addFix(tMs: number, fix: Fix): void {
+    if (this.lastAccepted) this.filterFix(tMs, fix, false);
+    else this.addInitialFix({ tMs, fix });
   }
 
   /** The first fix can be a cached one from far away, so it needs a second fix to corroborate it. */
-  private addInitialFix(current: TimedFix): AcceptedFix[] {
+  private addInitialFix(current: TimedFix): void {
     const first = this.pending.pop();
     if (first && isReachable(first, current)) {
-      return [
-        { ...first, stepM: 0, stepSpeedMps: 0, lateralOffsetM: 0 },
-        this.acceptFix(first, current),
-      ];
+      this.acceptFix({ ...first, stepM: 0, stepSpeedMps: 0, lateralOffsetM: 0 });
+      this.filterFix(current.tMs, current.fix, true);
+    } else {
+      this.pending.push(current);
     }
-    this.pending.push(current);
-    return [];
   }
 
-  /** Whether `current` is closer to the track of the pending fixes than to the prediction. */
-  private continuesPending(current: TimedFix, residualM: Vector): boolean {
-    if (current.tMs - this.pending.at(-1)!.tMs > OUTLIER_TIMEOUT_MS) return false;
-    const residualChangeM = {
-      east: residualM.east - this.residualM.east,
-      north: residualM.north - this.residualM.north,
-    };
-    return getLength(residualChangeM) < getLength(residualM);
+  private filterFix(tMs: number, fix: Fix, isTrusted: boolean): void {
+    const { velocityEastMps, velocityNorthMps } = this;
+    const { tMs: lastMs, fix: lastFix, stepSpeedMps: lastSpeedMps } = this.lastAccepted!;
+    const intervalS = (tMs - lastMs) / 1000;
+    const longitudeScale = Math.cos(lastFix.lat * RADIANS_PER_DEGREE);
+    const eastM = degreesEast(lastFix.lon, fix.lon) * METRES_PER_DEGREE * longitudeScale;
+    const northM = (fix.lat - lastFix.lat) * METRES_PER_DEGREE;
+    const stepM = getLength(eastM, northM);
+    const stepSpeedMps = stepM / intervalS;
+
+    const residualEastM = eastM - velocityEastMps * intervalS;
+    const residualNorthM = northM - velocityNorthMps * intervalS;
+    if (this.pending.length > 0 && !this.continuesPending(tMs, residualEastM, residualNorthM)) {
+      this.pending = [];
+    }
+    // Turning and braking increase the residual, but never the speed.
+    const isPlausible =
+      stepSpeedMps <= MAX_SPEED_MPS &&
+      (stepSpeedMps <= lastSpeedMps ||
+        getLength(residualEastM, residualNorthM) <= getToleranceM(lastFix, fix, intervalS));
+
+    if (isTrusted || (isPlausible && this.pending.length === 0)) {
+      const crossProduct = velocityEastMps * northM - velocityNorthMps * eastM;
+      const lateralOffsetM = lastSpeedMps > 0 ? crossProduct / lastSpeedMps : 0;
+      this.velocityEastMps = eastM / intervalS;
+      this.velocityNorthMps = northM / intervalS;
+      this.acceptFix({ tMs, fix, stepM, stepSpeedMps, lateralOffsetM });
+    } else {
+      this.residualEastM = residualEastM;
+      this.residualNorthM = residualNorthM;
+      this.pending.push({ tMs, fix });
+      if (tMs - this.pending[0]!.tMs >= OUTLIER_TIMEOUT_MS) this.acceptPending();
+    }
+  }
+
+  /** Whether a fix is closer to the track of the pending fixes than to the prediction. */
+  private continuesPending(tMs: number, residualEastM: number, residualNorthM: number): boolean {
+    if (tMs - this.pending.at(-1)!.tMs > OUTLIER_TIMEOUT_MS) return false;
+    const changeM = getLength(
+      residualEastM - this.residualEastM,
+      residualNorthM - this.residualNorthM,
+    );
+    return changeM < getLength(residualEastM, residualNorthM);
   }
 
   /** Accepts the oldest pending fix and filters the rest against it. */
-  private acceptPending(lastAccepted: TimedFix): AcceptedFix[] {
-    const oldest = this.pending.shift()!;
-    const successors = this.pending.splice(0);
-    const accepted = this.acceptFix(lastAccepted, oldest);
-    return [accepted, ...successors.flatMap((successor) => this.addFix(successor))];
+  private acceptPending(): void {
+    this.pending.splice(0).forEach(({ tMs, fix }, index) => this.filterFix(tMs, fix, index === 0));
   }
 
-  private acceptFix(
-    previous: TimedFix,
-    { tMs, fix }: TimedFix,
-    displacementM = getDisplacementM(previous.fix, fix),
-  ): AcceptedFix {
-    const intervalS = (tMs - previous.tMs) / 1000;
-    const { velocityMps } = this;
-    const { east, north } = displacementM;
-    const previousSpeedMps = this.lastAccepted?.stepSpeedMps ?? 0;
-    const crossProduct = velocityMps.east * north - velocityMps.north * east;
-    const lateralOffsetM = previousSpeedMps > 0 ? crossProduct / previousSpeedMps : 0;
-    const stepM = getLength(displacementM);
-    velocityMps.east = east / intervalS;
-    velocityMps.north = north / intervalS;
-    this.lastAccepted = { tMs, fix, stepM, stepSpeedMps: stepM / intervalS, lateralOffsetM };
-    return this.lastAccepted;
+  private acceptFix(accepted: AcceptedFix): void {
+    this.lastAccepted = accepted;
+    this.onAcceptedFix(accepted);
   }
 }
 
@@ -131,14 +126,6 @@ function getToleranceM(from: Fix, to: Fix, intervalS: number): number {
   return from.hAccM + to.hAccM + MAX_VELOCITY_CHANGE_MPS * intervalS;
 }
 
-function getDisplacementM(from: Fix, to: Fix): Vector {
-  const longitudeScale = Math.cos((from.lat * Math.PI) / 180);
-  return {
-    east: degreesEast(from.lon, to.lon) * METRES_PER_DEGREE * longitudeScale,
-    north: (to.lat - from.lat) * METRES_PER_DEGREE,
-  };
-}
-
-function getLength({ east, north }: Vector): number {
+function getLength(east: number, north: number): number {
   return Math.sqrt(east * east + north * north);
 }

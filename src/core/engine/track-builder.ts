@@ -1,6 +1,6 @@
 import type { TrackPoint } from '../ride/ride';
-import { CHORD_TIMEOUT_MS } from './chord';
-import { OUTLIER_TIMEOUT_MS, type TimedFix } from './outlier-filter';
+import { CHORD_TIMEOUT_MS, type ProjectedFix } from './chord';
+import { OUTLIER_TIMEOUT_MS } from './outlier-filter';
 
 /** A fix that is not projected within this time was rejected. */
 const PROJECTION_TIMEOUT_MS = OUTLIER_TIMEOUT_MS + CHORD_TIMEOUT_MS;
@@ -8,12 +8,12 @@ const PROJECTION_TIMEOUT_MS = OUTLIER_TIMEOUT_MS + CHORD_TIMEOUT_MS;
 /** Joins each track point with its projected fix, which can arrive some samples later. */
 export class TrackBuilder {
   private readonly points: { point: TrackPoint; timerTimeS: number; hasFix: boolean }[] = [];
-  private readonly fixes: TimedFix[] = [];
+  private readonly fixes: ProjectedFix[] = [];
   private projectedUntilMs = -Infinity;
 
   constructor(private readonly onPoint: (point: TrackPoint, timerTimeS: number) => void) {}
 
-  addProjectedFix(projected: TimedFix): void {
+  addProjectedFix(projected: ProjectedFix): void {
     this.fixes.push(projected);
     this.projectedUntilMs = projected.tMs;
   }
@@ -39,10 +39,10 @@ export class TrackBuilder {
   private emitOldestPoint(): void {
     const { point, timerTimeS } = this.points.shift()!;
     while (this.fixes.length > 0 && this.fixes[0]!.tMs <= point.tMs) {
-      const { tMs, fix } = this.fixes.shift()!;
+      const { tMs, fix, lat, lon } = this.fixes.shift()!;
       if (tMs < point.tMs) continue;
-      point.lat = fix.lat;
-      point.lon = fix.lon;
+      point.lat = lat;
+      point.lon = lon;
       point.hAccM = fix.hAccM;
       point.altM ??= fix.altM;
     }
