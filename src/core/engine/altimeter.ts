@@ -27,7 +27,7 @@ export class Altimeter {
   private pressureFilter: LowPassFilter | null = null;
   private lastPressureMs = -Infinity;
   private gpsFilter: GpsAltitudeFilter | null = null;
-  private lastFixMs = -Infinity;
+  private lastCalibrationMs = -Infinity;
   /** GPS altitude minus pressure altitude, estimated by a scalar Kalman filter. */
   private offset: { valueM: number; varianceM2: number } | null = null;
 
