@@ -105,7 +105,7 @@ export class LogBuilder {
       sample.fix = { lat, lon, altM, speedMps, hAccM: 5, vAccM: 3, ...options.fix };
     }
     if (options.hasBarometer) {
-      sample.pressureHpa = 1013.25 * (1 - 2.25577e-5 * (this.altM + pressureAltM)) ** 5.25588;
+      sample.pressureHpa = getStandardPressureHpa(this.altM + pressureAltM);
     }
     if (options.hasWheelSensor) {
       sample.wheelM = speedMps * intervalS;
@@ -129,8 +129,12 @@ export function runEngine({ entries }: { entries: LogEntry[] }) {
   return { ...engine.result(), live, points, splits };
 }
 
-/** Returns a seeded generator of standard normal values. `seed` is a positive integer. */
-export function createGaussianNoise(seed: number): () => number {
+export function getStandardPressureHpa(altM: number): number {
+  return 1013.25 * (1 - 2.25577e-5 * altM) ** 5.25588;
+}
+
+/** Returns a seeded generator of values between 0 and 1. `seed` is a positive integer. */
+export function createUniformNoise(seed: number): () => number {
   const modulus = 2 ** 31 - 1;
   let state = seed;
   function nextUniform() {
@@ -139,6 +143,12 @@ export function createGaussianNoise(seed: number): () => number {
   }
   // The first value of a small seed is close to 0.
   nextUniform();
+  return nextUniform;
+}
+
+/** Returns a seeded generator of standard normal values. */
+export function createGaussianNoise(seed: number): () => number {
+  const nextUniform = createUniformNoise(seed);
   return () => Math.sqrt(-2 * Math.log(nextUniform())) * Math.cos(2 * Math.PI * nextUniform());
 }
 
