@@ -1,15 +1,19 @@
 import SvgChart, { SVGRenderer } from '@wuba/react-native-echarts/lib/module/svg/svgChart';
-import type { EChartsOption } from 'echarts';
-import { init, use as register } from 'echarts/core';
+import { init, use as register, type EChartsType } from 'echarts/core';
 // Metro would bundle every kind of chart from the 'echarts/charts' index.
 import 'echarts/lib/chart/line';
 import 'echarts/lib/component/gridSimple';
 import { memo, useEffect, useRef } from 'react';
-import { font, useTheme, type Theme } from '@/ui/theme';
-import type { Axis } from './axes';
-import { CHART_HEIGHT_PT, MARGIN_PT, type Plot } from './plot';
+import { createSerialQueue } from '@/core/serial-queue';
+import { useTheme } from '@/ui/theme';
+import { useServices } from '../use-services';
+import { buildChartOption } from './chart-option';
+import { CHART_HEIGHT_PT, type Plot } from './plot';
 
 register(SVGRenderer);
+
+/** ECharts renders synchronously, so charts that mount together render in separate tasks. */
+const enqueueRender = createSerialQueue();
 
 interface Props {
   plot: Plot;
@@ -19,60 +23,21 @@ interface Props {
 
 export default memo(function ChartCanvas({ plot, color, width }: Props) {
   const { colors } = useTheme();
+  const { clock } = useServices();
   const element = useRef(null);
   useEffect(() => {
-    const chart = init(element.current, null, { renderer: 'svg', width, height: CHART_HEIGHT_PT });
-    chart.setOption(toOption(plot, color, colors));
-    return () => chart.dispose();
-  }, [plot, color, colors, width]);
+    let chart: EChartsType | undefined;
+    let isCancelled = false;
+    void enqueueRender(async () => {
+      await clock.breathe();
+      if (isCancelled || !element.current) return;
+      chart = init(element.current, null, { renderer: 'svg', width, height: CHART_HEIGHT_PT });
+      chart.setOption(buildChartOption(plot, color, colors));
+    });
+    return () => {
+      isCancelled = true;
+      chart?.dispose();
+    };
+  }, [clock, plot, color, colors, width]);
   return <SvgChart ref={element} handleGesture={false} />;
 });
-
-function toOption(
-  { across, up, points }: Plot,
-  color: string,
-  colors: Theme['colors'],
-): EChartsOption {
-  const toAxis = ({ min, max, step, label }: Axis, labelsEnds: boolean) => ({
-    type: 'value' as const,
-    min,
-    max,
-    interval: step,
-    axisLine: { show: false },
-    axisTick: { show: false },
-    axisLabel: {
-      formatter: (value: number) => label(value),
-      color: colors.muted,
-      fontFamily: font.text,
-      fontSize: 12,
-      showMinLabel: labelsEnds,
-      showMaxLabel: labelsEnds,
-    },
-  });
-  const fade = [
-    { offset: 0, color: `${color}66` },
-    { offset: 1, color: `${color}0D` },
-  ];
-  return {
-    animation: false,
-    grid: { ...MARGIN_PT, outerBoundsMode: 'none' },
-    xAxis: { ...toAxis(across, false), splitLine: { show: false } },
-    yAxis: {
-      ...toAxis(up, true),
-      position: 'right',
-      splitLine: { lineStyle: { color: colors.rule, width: 0.5 } },
-    },
-    series: {
-      type: 'line',
-      data: points,
-      silent: true,
-      showSymbol: false,
-      lineStyle: { color, width: 1.25, join: 'round' },
-      areaStyle: {
-        origin: 'start',
-        opacity: 1,
-        color: { type: 'linear', x: 0, y: 0, x2: 0, y2: 1, colorStops: fade },
-      },
-    },
-  };
-}

@@ -44,7 +44,7 @@ export function Chart({ label, plot, color, picked, onPick }: Props) {
 
   const point = picked === null ? undefined : plot.points[picked];
   return (
-    <GestureDetector gesture={scrub} touchAction="pan-y">
+    <GestureDetector gesture={scrub}>
       <View accessible role="img" aria-label={label} onLayout={onLayout} style={styles.chart}>
         <Suspense>{size && <ChartCanvas plot={plot} color={color} width={size.width} />}</Suspense>
         {point && (
