@@ -55,6 +55,16 @@ test('the period totals count each ride by its local date', async ({ app }) => {
   await expect(getPeriod(app, 'year')).toHaveAccessibleName(/: 13\.5 km, 3 rides, 30 min/);
 });
 
+test('a trainer ride with no distance shows its time, and adds it to the totals', async ({
+  app,
+}) => {
+  await app.open({ clockShiftMs: Date.parse('2026-05-03T12:00:00Z') - Date.now() });
+  await storeRide(app, { durationS: 1200, without: ['gps'] });
+  await app.tab('History').click();
+  await expect(getRideRows(app)).toContainText(/20:00\s*140 bpm/);
+  await expect(getPeriod(app, 'week')).toHaveAccessibleName(/1 ride, 20 min/);
+});
+
 test('badges follow the sync state of a ride', async ({ app }) => {
   await app.open();
   await storeRide(app);

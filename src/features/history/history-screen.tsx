@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Bike from 'lucide-react-native/icons/bike';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { formatMonth, localStart } from '@/core/calendar';
 import { Screen } from '@/ui/screen';
@@ -35,7 +35,9 @@ function RideList() {
     initialPageParam: undefined as ListedRide | undefined,
     getNextPageParam: (page) => page[PAGE_SIZE - 1],
   });
-  const listed = useMemo(() => data?.pages.flat(), [data]);
+  // A query result renders in one task. A deferred value renders in slices.
+  const pages = useDeferredValue(data?.pages);
+  const listed = useMemo(() => pages?.flat(), [pages]);
   const failure = error && (
     <Failed title="Could not read your rides" error={error} onRetry={refetch} />
   );

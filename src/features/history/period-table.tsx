@@ -17,6 +17,8 @@ import { useRideQueryOptions } from '../summary/use-rides';
 import { useServices } from '../use-services';
 
 const PERIODS = ['week', 'month', 'year'] as const;
+/** Above this, a word no longer fits in a third of a 320 pt screen. */
+const MAX_FONT_SCALE = 1.4;
 
 export function PeriodTable() {
   const { rides, clock, locale } = useServices();
@@ -56,7 +58,6 @@ function Period({
   const covered = totals && totals.distanceM / unit.inSi;
   const distance = formatNumber(covered ?? null, covered && covered < 99.95 ? 1 : 0);
   const details = totals ? describe(totals, units) : [NO_VALUE, NO_VALUE, NO_VALUE];
-  const oneLine = { numberOfLines: 1, adjustsFontSizeToFit: true };
   return (
     <View
       accessible
@@ -64,17 +65,19 @@ function Period({
       aria-label={`${label}: ${distance} ${unit.name}, ${details.join(', ')}`}
       style={[styles.period, ruled && styles.ruled, { borderColor: colors.rule }]}
     >
-      <Text variant="label" color="muted" {...oneLine}>
+      <Text variant="label" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </Text>
-      <Text variant="figure" style={styles.distance} {...oneLine}>
-        {distance}
-        <Text variant="caption" color="muted">
-          {` ${unit.name}`}
+      <View style={styles.distance}>
+        <Text variant="figure" maxFontSizeMultiplier={1}>
+          {distance}
         </Text>
-      </Text>
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {unit.name}
+        </Text>
+      </View>
       {details.map((detail, index) => (
-        <Text key={index} variant="caption" color="muted" {...oneLine}>
+        <Text key={index} variant="caption" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {detail}
         </Text>
       ))}
@@ -82,8 +85,8 @@ function Period({
   );
 }
 
-function describe({ rideCount, movingTimeS, ascentM }: PeriodTotals, units: Units): string[] {
-  const minutes = Math.round(movingTimeS / 60);
+function describe({ rideCount, durationS, ascentM }: PeriodTotals, units: Units): string[] {
+  const minutes = Math.round(durationS / 60);
   const hours = Math.floor(minutes / 60);
   const time = [hours > 0 && `${formatNumber(hours)} h`, hours < 100 && `${minutes % 60} min`];
   return [
@@ -97,5 +100,11 @@ const styles = StyleSheet.create({
   table: { flexDirection: 'row', paddingVertical: space.md, borderRadius: radius.md },
   period: { flexGrow: 1, flexShrink: 1, paddingLeft: space.md, paddingRight: space.xs },
   ruled: { borderLeftWidth: StyleSheet.hairlineWidth },
-  distance: { marginBottom: space.xs },
+  distance: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.xs,
+    marginBottom: space.xs,
+  },
 });

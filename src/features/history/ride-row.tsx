@@ -13,7 +13,7 @@ import { HealthBadge } from '../health/health-badge';
 import type { ListedRide } from '../rides/ride-library';
 import { useSettings } from '../settings/use-settings';
 import { UploadBadge } from '../strava/upload-badge';
-import { hasDistance, hasShape, timed } from '../summary/figures';
+import { counted, hasDistance, hasShape, timed } from '../summary/figures';
 import { useServices } from '../use-services';
 
 const THUMBNAIL_PT = 68;
@@ -34,10 +34,10 @@ export const RideRow = memo(function RideRow({ ride, first, last }: Props) {
   const measures = hasDistance(ride)
     ? [
         formatDistance(ride.distanceM, units),
-        timed(ride.movingTimeS),
+        timed(ride.durationS),
         ...(ride.ascentM >= 1 ? [{ ...ascent, unit: `${ascent.unit} up` }] : []),
       ]
-    : [timed(ride.elapsedTimeS)];
+    : [timed(ride.durationS), ...(ride.avgHr === null ? [] : [counted(ride.avgHr, 'bpm')])];
 
   return (
     <Touchable
@@ -71,12 +71,14 @@ export const RideRow = memo(function RideRow({ ride, first, last }: Props) {
         </Text>
         <View style={styles.measures}>
           {measures.map(({ text, unit }) => (
-            <Text key={unit} variant="figure" style={styles.figure}>
-              {text}
+            <View key={unit} style={styles.measure}>
+              <Text variant="figure" style={styles.figure}>
+                {text}
+              </Text>
               <Text variant="caption" color="muted">
                 {` ${unit}`}
               </Text>
-            </Text>
+            </View>
           ))}
         </View>
         <View style={styles.badges}>
@@ -106,6 +108,8 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1 },
   measures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, marginTop: 2 },
+  // The unit is a sibling: on Android a nested Text's line height applies to the whole line.
+  measure: { flexDirection: 'row', alignItems: 'baseline' },
   figure: { fontSize: 19 },
   // Shifted, since a margin would leave a gap under a ride with no badges.
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, top: space.xs },

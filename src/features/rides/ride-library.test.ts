@@ -43,7 +43,7 @@ test("period totals use each ride's local date", async () => {
 
 test('a period without rides has zero totals', async () => {
   const app = await createDevice().launch();
-  const expected = { rideCount: 0, distanceM: 0, movingTimeS: 0, ascentM: 0 };
+  const expected = { rideCount: 0, distanceM: 0, durationS: 0, ascentM: 0 };
   expect(await app.rides.totalsSince('2027-05-04')).toEqual(expected);
 });
 

@@ -8,12 +8,15 @@ import type { Basics } from '../basics';
 export interface ListedRide extends Ride {
   /** A few dozen points, for a thumbnail. */
   outline: Lines;
+  /** Moving time, or timer time if the ride has no distance. */
+  durationS: number;
 }
 
 export interface PeriodTotals {
   rideCount: number;
   distanceM: number;
-  movingTimeS: number;
+  /** The sum of `ListedRide.durationS`. */
+  durationS: number;
   ascentM: number;
 }
 

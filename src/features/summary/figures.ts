@@ -2,6 +2,7 @@ import { distanceBetweenM, type Lines } from '@/core/geo/position';
 import type { RideResult } from '@/core/ride/ride';
 import type { Totals } from '@/core/ride/totals';
 import { intensityFactor, trainingStress } from '@/core/ride/training';
+import { MIN_TRAVEL_M } from '@/core/ride/travel';
 import {
   formatDistance,
   formatDuration,
@@ -28,17 +29,13 @@ export const timed = (durationS: number): Measure => ({
 
 export const known = (figures: Figure[]) => figures.filter(({ text }) => text !== NO_VALUE);
 
-/** GPS drift alone adds up to less than this. */
-const LEAST_TRAVEL_M = 50;
-
 /** False on a trainer with no wheel sensor, where time is the measure of the ride. */
-export const hasDistance = ({ distanceM }: Pick<Totals, 'distanceM'>) =>
-  distanceM >= LEAST_TRAVEL_M;
+export const hasDistance = ({ distanceM }: Pick<Totals, 'distanceM'>) => distanceM >= MIN_TRAVEL_M;
 
 /** False on a trainer, where GPS is absent or stands still. */
 export function hasShape(lines: Lines): boolean {
   return lines.some((line) =>
-    line.some((position) => distanceBetweenM(line[0]!, position) >= LEAST_TRAVEL_M),
+    line.some((position) => distanceBetweenM(line[0]!, position) >= MIN_TRAVEL_M),
   );
 }
 

@@ -1,6 +1,7 @@
 import { and, count, desc, eq, getTableColumns, gte, ne, sql } from 'drizzle-orm';
 import type { Lines } from '@/core/geo/position';
 import type { FinishedRide, Ride, RideResult } from '@/core/ride/ride';
+import { MIN_TRAVEL_M } from '@/core/ride/travel';
 import type { Queries } from '../database';
 import { rideResults, rides, trackChunks } from '../schema/rides';
 import { linesFormat, profileFormat, trackFormat } from './formats';
@@ -11,9 +12,15 @@ type Summarized = Pick<Recording, 'rideId' | 'revision' | 'startedAt'>;
 const dateAt = (startedAt: string, tMs: number) =>
   new Date(Date.parse(startedAt) + tMs).toISOString();
 
+/** A ride on a trainer with no wheel sensor has no moving time, so its timer time is used. */
+const durationS = sql<number>`CASE
+  WHEN ${rides.distanceM} >= ${MIN_TRAVEL_M} THEN ${rides.movingTimeS}
+  ELSE (SELECT json_extract(figures, '$.totals.timerTimeS') FROM ride_results WHERE rideId = rides.id)
+END`;
+
 export async function listRides(db: Queries, limit: number, after?: Ride) {
   const rows = await db
-    .select({ ...getTableColumns(rides), outline: rideResults.outline })
+    .select({ ...getTableColumns(rides), durationS, outline: rideResults.outline })
     .from(rides)
     .leftJoin(rideResults, eq(rideResults.rideId, rides.id))
     .where(
@@ -35,7 +42,7 @@ export async function sumRidesSince(db: Queries, localDate: string) {
     .select({
       rideCount: count(),
       distanceM: sql<number>`total(${rides.distanceM})`,
-      movingTimeS: sql<number>`total(${rides.movingTimeS})`,
+      durationS: sql<number>`total(${durationS})`,
       ascentM: sql<number>`total(${rides.ascentM})`,
     })
     .from(rides)
