@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import Bike from 'lucide-react-native/icons/bike';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import type { FinishedRide } from '@/core/ride/ride';
 import { goBack, Screen } from '@/ui/screen';
 import { Empty, Failed, Working } from '@/ui/states';
@@ -10,12 +10,14 @@ import { useFinishedRide } from './use-rides';
 export function RideLoader({ children }: { children(finished: FinishedRide): ReactNode }) {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data, error, refetch } = useFinishedRide(id);
-  if (data) return children(data);
+  // A query result renders in one task. A deferred value renders in slices.
+  const finished = useDeferredValue(data);
+  if (finished) return children(finished);
   return (
     <Screen pushed title="Summary">
       {error ? (
         <Failed title="Could not open the ride" error={error} onRetry={refetch} />
-      ) : data === null ? (
+      ) : finished === null ? (
         <Empty
           icon={Bike}
           title="This ride is not on this phone"

@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { RideResult } from '@/core/ride/ride';
 import { HR_ZONE_STARTS_PERCENT, POWER_ZONE_STARTS_PERCENT } from '@/core/ride/zones';
 import { formatDuration } from '@/core/units';
 import { Block } from '@/ui/list';
 import { Text } from '@/ui/text';
 import { font, radius, space, useTheme } from '@/ui/theme';
+
+/** Above this, the four columns of text leave no width for the bar on a 320 pt screen. */
+const MAX_FONT_SCALE = 1.3;
 
 export function HeartRateZones({ result: { hrZoneTimesS, settings } }: { result: RideResult }) {
   return (
@@ -48,6 +51,7 @@ interface ZoneTimesProps {
 
 function ZoneTimes({ timesS, ranges, unit, footnote }: ZoneTimesProps) {
   const { effort, colors } = useTheme();
+  const styles = createStyles(Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE));
   const totalS = timesS.reduce((sum, timeS) => sum + timeS, 0);
   if (totalS === 0) return null;
   return (
@@ -66,10 +70,19 @@ function ZoneTimes({ timesS, ranges, unit, footnote }: ZoneTimesProps) {
             aria-label={`Zone ${index + 1}, ${ranges[index]} ${unit}: ${time}, ${percent}%`}
             style={styles.zone}
           >
-            <Text variant="caption" style={[styles.name, { color: effort[index] }]}>
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={[styles.name, { color: effort[index] }]}
+            >
               Z{index + 1}
             </Text>
-            <Text variant="caption" color="muted" style={styles.range}>
+            <Text
+              variant="caption"
+              color="muted"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.range}
+            >
               {ranges[index]}
             </Text>
             <View style={[styles.track, { backgroundColor: colors.fill }]}>
@@ -80,7 +93,12 @@ function ZoneTimes({ timesS, ranges, unit, footnote }: ZoneTimesProps) {
             <Text variant="figure" style={styles.time}>
               {time}
             </Text>
-            <Text variant="caption" color="muted" style={styles.percent}>
+            <Text
+              variant="caption"
+              color="muted"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.percent}
+            >
               {percent}%
             </Text>
           </View>
@@ -93,12 +111,15 @@ function ZoneTimes({ timesS, ranges, unit, footnote }: ZoneTimesProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  zone: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  name: { minWidth: 18, fontFamily: font.strong },
-  range: { minWidth: 56 },
-  track: { flex: 1, borderRadius: radius.round, overflow: 'hidden' },
-  bar: { height: 8, borderRadius: radius.round },
-  time: { minWidth: 52, fontSize: 16, textAlign: 'right' },
-  percent: { minWidth: 32, textAlign: 'right' },
-});
+/** The columns scale with the text, so that the bars of all rows have the same length. */
+function createStyles(fontScale: number) {
+  return StyleSheet.create({
+    zone: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+    name: { minWidth: 18 * fontScale, fontFamily: font.strong },
+    range: { minWidth: 56 * fontScale },
+    track: { flex: 1, borderRadius: radius.round, overflow: 'hidden' },
+    bar: { height: 8, borderRadius: radius.round },
+    time: { minWidth: 52 * fontScale, fontSize: 16, textAlign: 'right' },
+    percent: { minWidth: 32 * fontScale, textAlign: 'right' },
+  });
+}
