@@ -5,7 +5,7 @@ import { streetMapSource } from '@/platform/views/street-map';
 
 export const browserViews: ViewPlatform = {
   MapCanvas: lazy(() => import('./map-canvas')),
-  streetMap: streetMapSource((url) => workbench.phone.world.fetch(url)),
+  streetMap: streetMapSource((url, init) => workbench.phone.world.fetch(url, init)),
   setColorScheme(scheme) {
     document.getElementById('root')!.style.colorScheme = scheme === 'unspecified' ? '' : scheme;
   },

@@ -147,3 +147,13 @@ for (const [fault, handler] of Object.entries(FAULTY_HANDLERS)) {
     await expect.poll(() => countDrawn(app, 'grid')).toBeGreaterThan(8);
   });
 }
+
+test('a style request with no response times out after 20 s', async ({ app, page }) => {
+  await page.route('**/styles/positron', () => undefined);
+  await Promise.all([
+    page.waitForRequest('**/styles/positron', { timeout: 0 }),
+    openStoredRide(app),
+  ]);
+  await app.advance(20);
+  await expect(app.text('Street map unavailable')).toBeVisible();
+});

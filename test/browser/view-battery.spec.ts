@@ -97,6 +97,25 @@ test('a failed map style download is not retried with the screen off', async ({ 
   await expect.poll(() => requestCount).toBeGreaterThan(0);
 });
 
+test('a failed map style download is not retried when a style is cached', async ({ app, page }) => {
+  const json = { version: 8, sources: {}, layers: [] };
+  const headers = { 'Access-Control-Allow-Origin': '*' };
+  let requestCount = 0;
+  await page.route('**/styles/positron', (route) =>
+    ++requestCount === 1 ? route.fulfill({ json, headers }) : route.abort(),
+  );
+  await page.clock.install();
+  await openStoredRide(app);
+  await app.text('© OpenStreetMap').waitFor();
+  await page.reload();
+  await expect.poll(() => countDrawn(app, 'trace')).toBe(1);
+
+  await page.clock.fastForward('05:00');
+  await app.button('Share').click();
+  await app.button('Share picture').waitFor();
+  expect(requestCount).toBe(2);
+});
+
 test('late heart rate redraws no chart until the screen is on', async ({ app, page }) => {
   await openStoredRide(app, { without: ['sensors'] });
   const charts = app.screen.getByRole('img', { name: / chart$/ });

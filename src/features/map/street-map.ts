@@ -8,7 +8,7 @@ export interface StreetMapSource {
   styleUrls: Record<Scheme, string>;
   /** The attribution that the tiles' licence asks for. */
   credit: string;
-  fetch(url: string): Promise<Response>;
+  fetch(url: string, init: { signal: AbortSignal }): Promise<Response>;
 }
 
 const styleOutline = z.object({
@@ -32,8 +32,9 @@ export async function downloadStyle(
   database: Database,
   source: StreetMapSource,
   url: string,
+  signal: AbortSignal,
 ): Promise<StyleSpecification> {
-  const response = await source.fetch(url);
+  const response = await source.fetch(url, { signal });
   const style = styleSchema.parse(await response.json());
   // On a full disk the style is still good to draw.
   await database.write((db) => writePreference(db, keyOf(url), style)).catch(() => undefined);

@@ -1,14 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
+import { withTimeout } from '@/core/with-timeout';
 import { useTheme } from '@/ui/theme';
 import { useServices } from '../use-services';
 import { useViewPlatform } from '../view-platform';
 import { downloadStyle, readKeptStyle } from './street-map';
 
 const RETRY_MS = 30_000;
+/** With a weak signal a request can stay pending indefinitely, which would block every retry. */
+const TIMEOUT_MS = 20_000;
 
 /** Given only an address, MapLibre would draw nothing, not even the trace, until the style came. */
 export function useStreetStyle(inView: boolean) {
-  const { database } = useServices();
+  const { database, clock } = useServices();
   const { streetMap } = useViewPlatform();
   const url = streetMap.styleUrls[useTheme().scheme];
 
@@ -19,10 +22,11 @@ export function useStreetStyle(inView: boolean) {
   });
   const downloaded = useQuery({
     queryKey: ['map style', url],
-    queryFn: () => downloadStyle(database, streetMap, url),
+    queryFn: () =>
+      withTimeout(clock, TIMEOUT_MS, (signal) => downloadStyle(database, streetMap, url, signal)),
     gcTime: Infinity,
     enabled: inView,
-    refetchInterval: ({ state }) => (state.data ? false : RETRY_MS),
+    refetchInterval: ({ state }) => (state.data || kept.data ? false : RETRY_MS),
   });
 
   return {

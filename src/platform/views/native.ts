@@ -6,7 +6,7 @@ import { streetMapSource } from './street-map';
 
 export const nativeViews: ViewPlatform = {
   MapCanvas: lazy(() => import('./map-canvas')),
-  streetMap: streetMapSource((url) => fetch(url)),
+  streetMap: streetMapSource((url, init) => fetch(url, init)),
   setColorScheme: Appearance.setColorScheme,
   capturePng,
 };
