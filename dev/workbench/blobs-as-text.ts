@@ -19,7 +19,7 @@ export function encodeBlob(value: SqlValue): SqlValue {
   return value instanceof Uint8Array ? BLOB_PREFIX + toBase64(value) : value;
 }
 
-export function decodeBlob(value: SqlValue): SqlValue {
+function decodeBlob(value: SqlValue): SqlValue {
   const isBlob = typeof value === 'string' && value.startsWith(BLOB_PREFIX);
   return isBlob ? fromBase64(value.slice(BLOB_PREFIX.length)) : value;
 }
