@@ -21,7 +21,7 @@ export function createStandInPhone(world: World, host: Host) {
   const parts = {
     basics: createBasicStandIns(world, host),
     recording,
-    watch: createWatchStandIns(world, recording.rider),
+    watch: createWatchStandIns(world, recording),
     sensors: createSensorsStandIns(world, recording.rider),
     health: createHealthStandIns(world),
     pro: createProStandIns(world),

@@ -21,6 +21,8 @@ export type NewRecord<Record = JournalRecord> = Record extends unknown
 // A knob serializes its whole value on each change, so records are stored in chunks.
 const RECORDS_PER_CHUNK = 50;
 
+export const isSentInSync = ({ type }: NewRecord) => type === 'hr' || type === 'cmd';
+
 /** Mirrors targets/watch/Core/JournalStore.swift, with remembered knobs in place of files. */
 export function createJournalStore({ remember, clock }: World) {
   const journals = remember<Journal[]>('watch.journals', []);
@@ -33,10 +35,11 @@ export function createJournalStore({ remember, clock }: World) {
   }
   const getChunkIndex = (seq: number) => Math.floor(seq / RECORDS_PER_CHUNK);
 
-  function listUnackedChunks(journal: Journal) {
-    const first = getChunkIndex(journal.ackedSeq);
+  function listRecords(journal: Journal, afterSeq = 0) {
+    const first = getChunkIndex(afterSeq);
     const length = getChunkIndex(journal.lastSeq) - first + 1;
-    return Array.from({ length }, (_, offset) => getChunk(journal, first + offset));
+    const chunks = Array.from({ length }, (_, offset) => getChunk(journal, first + offset).get());
+    return chunks.flat().filter(({ seq }) => seq > afterSeq);
   }
 
   function updateJournal({ id }: Journal, changed: Partial<Journal>) {
@@ -54,7 +57,8 @@ export function createJournalStore({ remember, clock }: World) {
     getTime,
     listOutbox: () => journals.get().filter(({ owner, isOpen }) => owner === 'watch' && !isOpen),
     getNextToSend: () => journals.get().find(({ owner }) => owner !== 'watch'),
-    listUnacked: (journal: Journal) => listUnackedChunks(journal).flatMap((knob) => knob.get()),
+    listRecords,
+    listUnacked: (journal: Journal) => listRecords(journal, journal.ackedSeq).filter(isSentInSync),
     open: (journal: Journal) => journals.set([...journals.get(), journal]),
     setOwner: (owner: Owner) => updateJournal(getCurrent()!, { owner }),
 
@@ -68,10 +72,10 @@ export function createJournalStore({ remember, clock }: World) {
 
     acknowledge(journal: Journal, ackedSeq = journal.lastSeq): void {
       if (ackedSeq <= journal.ackedSeq) return;
-      for (const knob of listUnackedChunks(journal)) {
-        knob.set(knob.get().filter(({ seq }) => seq > ackedSeq));
-      }
       updateJournal(journal, { ackedSeq });
+      if (journal.isOpen || ackedSeq < journal.lastSeq) return;
+      for (let index = 0; index <= getChunkIndex(ackedSeq); index++)
+        getChunk(journal, index).set([]);
     },
   };
 }

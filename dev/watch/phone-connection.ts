@@ -11,6 +11,7 @@ export class PhoneConnection {
   isSyncRequested = false;
   readonly seqs = { setup: 0, status: 0, values: 0 };
   private isAwaitingStatus = true;
+  private lastStatusMs = 0;
   private lastReceivedMs: number;
   private sentAtMs: number;
 
@@ -23,12 +24,19 @@ export class PhoneConnection {
     return this.clock.nowMs() - this.lastReceivedMs >= timeoutMs;
   }
 
+  getStatusAgeMs(): number {
+    return this.clock.nowMs() - this.lastStatusMs;
+  }
+
   acceptMessage({ type, seq }: PhoneMessage): boolean {
     const seqLag = this.seqs[type] - seq;
     if (seqLag >= 0 && seqLag < CLOCK_CHANGE_THRESHOLD_MS) return false;
     this.seqs[type] = seq;
     if (type !== 'setup') this.lastReceivedMs = this.clock.nowMs();
-    if (type === 'status') this.isAwaitingStatus = false;
+    if (type === 'status') {
+      this.lastStatusMs = this.clock.nowMs();
+      this.isAwaitingStatus = false;
+    }
     return true;
   }
 

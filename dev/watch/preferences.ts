@@ -6,7 +6,6 @@ import { buildSetup } from '@/features/watch/setup';
 import type { World } from '../world';
 
 /** The fields that the watch can show with no phone. */
-// prettier-noop
 export const STANDALONE_FIELDS: FieldType[] = [
   'speed',
   'avgSpeed',

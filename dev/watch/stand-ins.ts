@@ -3,7 +3,7 @@ import { clamp } from '@/core/math';
 import type { WatchPlatform } from '@/features/watch/platform';
 import { createWatchLink } from '@/platform/watch/watch-link';
 import { createKnob } from '../memory';
-import type { Rider } from '../recording/rider';
+import type { createRecordingStandIns } from '../recording/stand-ins';
 import type { World } from '../world';
 import { createSession } from './session';
 import { describeRide } from './watch-display';
@@ -13,7 +13,10 @@ import { WatchModel, type Transport } from './watch-model';
 const HEART_RATE_INTERVAL_S = 5;
 
 /** A watch on the demo rider's wrist, unpaired at first, and the phone's link to it. */
-export function createWatchStandIns(world: World, rider: Rider) {
+export function createWatchStandIns(
+  world: World,
+  { rider, location }: ReturnType<typeof createRecordingStandIns>,
+) {
   const { clock } = world;
   const session = createSession(world);
   const inRange = world.remember('watch.inRange', true);
@@ -55,7 +58,8 @@ export function createWatchStandIns(world: World, rider: Rider) {
   function runTick(model: WatchModel) {
     cancelTick = undefined;
     const ride = describeRide(model);
-    if (ride?.owner === 'watch' && !ride.isPaused) rider.rideOneSecond();
+    const isMovedByPhone = location.power.get() === 'precise';
+    if (ride?.owner === 'watch' && !ride.isPaused && !isMovedByPhone) rider.rideOneSecond();
     const { speedMps } = rider.progress.get();
     if (model.sensorMode === 'heartRateAndGps') {
       model.addRecord({ type: 'fix', fix: { ...rider.place(), speedMps, hAccM: 5, vAccM: 4 } });

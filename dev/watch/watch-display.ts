@@ -5,6 +5,7 @@ import { isShortRide } from '@/core/ride/totals';
 import { defaultSettings } from '@/core/settings';
 import { NO_VALUE } from '@/core/units';
 import { getSlotKey, type Action, type WatchValue } from '@/core/watch/protocol';
+import { getBackup } from './backup';
 import type { Owner } from './journal-store';
 import { STANDALONE_FIELDS } from './preferences';
 import type { WatchModel } from './watch-model';
@@ -17,43 +18,47 @@ export interface RideDisplay {
   isPaused: boolean;
   isShort: boolean;
   isDisconnected: boolean;
+  recordsRoute: boolean;
   notice?: string;
 }
 
 export function isActionAllowed(
-  { isPaused, isDisconnected }: RideDisplay,
+  { isPaused, isDisconnected, recordsRoute }: RideDisplay,
   action: Action,
 ): boolean {
   if (action === 'finish' || action === 'discard') return true;
-  return !isDisconnected && isPaused === (action === 'resume');
+  return (recordsRoute || !isDisconnected) && isPaused === (action === 'resume');
 }
 
 export function describeRide(model: WatchModel): RideDisplay | undefined {
   const journal = model.journals.getCurrent();
   if (!journal) return undefined;
   const { rideId: id, owner } = journal;
-  if (owner !== 'phone') {
-    const { isPaused, getSnapshot } = model.liveRides.get(journal);
-    const notice = model.wasInterrupted ? 'Recording stopped' : undefined;
+  const { isPaused, interruptedAt, getSnapshot } = model.liveRides.get(journal);
+  const isDisconnected = owner === 'phone' && model.connection.isDisconnected();
+  const recordsRoute = owner !== 'phone' || getBackup(model) !== undefined;
+  const isShort = isShortRide(getSnapshot().ride);
+  const common = { id, owner, isDisconnected, recordsRoute };
+  if (showsOwnValues(common)) {
+    const backupNotice = isDisconnected && !isPaused ? 'Recording on watch' : undefined;
     return {
-      id,
-      owner,
+      ...common,
       isPaused,
-      isShort: isShortRide(getSnapshot().ride),
-      isDisconnected: false,
-      notice,
+      isShort,
+      notice: interruptedAt ? 'Recording stopped' : backupNotice,
     };
   }
   const phoneRide = model.phoneRide?.id === id ? model.phoneRide : undefined;
-  const isDisconnected = model.connection.isDisconnected();
   return {
-    id,
-    owner,
+    ...common,
     isPaused: phoneRide?.paused === true,
-    isShort: phoneRide?.short === true && !isDisconnected,
-    isDisconnected,
+    isShort: phoneRide?.short === true && !isDisconnected && (!recordsRoute || isShort),
     notice: isDisconnected ? 'iPhone out of reach' : phoneRide?.notice,
   };
+}
+
+function showsOwnValues(ride: Pick<RideDisplay, 'owner' | 'isDisconnected' | 'recordsRoute'>) {
+  return ride.owner !== 'phone' || (ride.isDisconnected && ride.recordsRoute);
 }
 
 export function getStartHint({ journals, connection }: WatchModel): string {
@@ -69,16 +74,14 @@ export function getReading(
 ): WatchValue {
   const { phoneValues } = model;
   const journal = model.journals.getCurrent();
-  const isPhoneOwned = journal?.owner === 'phone';
-  if (
-    isPhoneOwned &&
-    !model.connection.isDisconnected() &&
-    phoneValues?.rideId === journal.rideId
-  ) {
+  const ride = describeRide(model);
+  const usesPhoneValues = ride && !showsOwnValues(ride);
+  if (usesPhoneValues && !ride.isDisconnected && phoneValues?.rideId === ride.id) {
     const value = phoneValues.values[getSlotKey(slot)];
     if (value) return value;
   }
-  const isComputedLocally = journal && (!isPhoneOwned || ['hr', 'hrZone'].includes(slot.fieldType));
+  const isComputedLocally =
+    journal && (!usesPhoneValues || ['hr', 'hrZone'].includes(slot.fieldType));
   const { units, hrMax } = model.preferences.getSetup();
   const { label, text, unit, zone } = readSlot(slot, {
     live: isComputedLocally ? model.liveRides.get(journal).getSnapshot() : null,

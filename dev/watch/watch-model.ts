@@ -8,7 +8,13 @@ import {
 } from '@/core/watch/protocol';
 import { createKnob } from '../memory';
 import type { World } from '../world';
-import { createJournalStore, type NewRecord, type Owner } from './journal-store';
+import {
+  getBackup,
+  getMinPhoneDistanceM,
+  reconcileBackup,
+  startBackupIfDisconnected,
+} from './backup';
+import { createJournalStore, isSentInSync, type NewRecord, type Owner } from './journal-store';
 import { createLiveRideCache } from './live-ride';
 import { PhoneConnection } from './phone-connection';
 import { createPreferences, type NewEdit } from './preferences';
@@ -34,7 +40,6 @@ export class WatchModel {
   readonly revision = createKnob(0);
   phoneRide: Status['ride'];
   phoneValues: Extract<PhoneMessage, { type: 'values' }> | undefined;
-  wasInterrupted = false;
   private expectsRideUntilMs = 0;
   private nextTransferMs = 0;
 
@@ -50,7 +55,7 @@ export class WatchModel {
 
   get sensorMode(): SensorMode {
     const owner = this.journals.getCurrent()?.owner;
-    if (owner) return owner === 'phone' ? 'heartRate' : 'heartRateAndGps';
+    if (owner) return owner === 'phone' && !getBackup(this) ? 'heartRate' : 'heartRateAndGps';
     return this.world.clock.nowMs() < this.expectsRideUntilMs ? 'heartRate' : 'off';
   }
 
@@ -60,11 +65,11 @@ export class WatchModel {
 
   recoverFromKill(): void {
     const journal = this.journals.getCurrent();
-    if (!journal || journal.owner === 'phone') return;
-    this.journals.setOwner('watch');
-    this.wasInterrupted = !this.liveRides.get(journal).isPaused;
-    const lastTime = this.journals.listUnacked(journal).at(-1)?.t;
-    if (this.wasInterrupted) this.appendRecord({ type: 'cmd', action: 'pause' }, lastTime);
+    if (!journal || (journal.owner === 'phone' && !getBackup(this))) return;
+    if (journal.owner === 'pending') this.journals.setOwner('watch');
+    if (this.liveRides.get(journal).isPaused) return;
+    const lastTime = this.journals.listRecords(journal).at(-1)?.t;
+    this.appendRecord({ type: 'interruption', paused: true }, lastTime);
   }
 
   startRide(withPhone: boolean): void {
@@ -77,16 +82,15 @@ export class WatchModel {
   performAction(action: Action): void {
     const ride = describeRide(this);
     if (!ride || !isActionAllowed(ride, action)) return;
-    if (ride.owner !== 'phone' && action === 'finish') {
-      this.journals.setOwner('watch');
-      this.nextTransferMs = 0;
-    }
     if (ride.owner !== 'phone' && action === 'discard') {
       if (ride.owner === 'watch') this.journals.acknowledge(this.journals.getCurrent()!);
       this.journals.setOwner('phone');
     }
-    this.wasInterrupted = false;
-    this.addRecord({ type: 'cmd', action });
+    const backup = getBackup(this);
+    const needsBackup = backup && (backup.hasRoute || ride.isDisconnected);
+    if (action === 'finish' && (ride.owner !== 'phone' || needsBackup)) this.finishForTransfer();
+    else this.appendRecord({ type: 'cmd', action });
+    this.applyEffects();
   }
 
   addEdit(edit: NewEdit): void {
@@ -105,7 +109,9 @@ export class WatchModel {
   }
 
   addRecord(record: NewRecord): void {
-    if (record.type !== 'fix' || !describeRide(this)?.isPaused) this.appendRecord(record);
+    const journal = this.journals.getCurrent();
+    const isPaused = journal && this.liveRides.get(journal).isPaused;
+    if (record.type !== 'fix' || !isPaused) this.appendRecord(record);
     this.applyEffects();
   }
 
@@ -151,11 +157,12 @@ export class WatchModel {
 
   private applyStatus({ ride, ack }: Status): void {
     const { journals } = this;
+    const previousRideId = this.phoneRide?.id;
     this.phoneRide = ride;
     const sent = journals.getNextToSend();
     const isAcked = sent && ack?.journalId === sent.id && ack.seq > sent.ackedSeq;
     if (isAcked && sent.owner === 'phone') {
-      if (sent.lastSeq - sent.ackedSeq > BATCH_SIZE || !sent.isOpen)
+      if (journals.listUnacked(sent).length > BATCH_SIZE || !sent.isOpen)
         this.connection.isSyncRequested = true;
       journals.acknowledge(sent, ack.seq);
     }
@@ -168,9 +175,13 @@ export class WatchModel {
       if (!isOnPhone) this.appendRecord({ type: 'cmd', action: 'discard' });
     } else if (isAcked && sent.owner === 'pending') {
       journals.setOwner('watch');
+    } else if (owner === 'watch' && !isOnPhone && previousRideId === rideId) {
+      this.finishForTransfer();
     } else if (owner === 'phone' && !isOnPhone) {
-      this.appendRecord({ type: 'cmd', action: 'leave' });
+      if (getBackup(this)?.allowsTakeover) this.finishForTransfer();
+      else this.appendRecord({ type: 'cmd', action: 'leave' });
     }
+    if (isOnPhone) reconcileBackup(this);
     if (newRide && !journals.getCurrent()) this.openJournal(newRide.id, 'phone');
   }
 
@@ -197,22 +208,31 @@ export class WatchModel {
     this.connection.isSyncRequested = true;
   }
 
-  private appendRecord(record: NewRecord, t?: string): void {
+  private finishForTransfer(): void {
+    const minPhoneDistanceM = getMinPhoneDistanceM(this);
+    const { interruptedAt } = this.liveRides.get(this.journals.getCurrent()!);
+    this.journals.setOwner('watch');
+    this.appendRecord({ type: 'cmd', action: 'finish', minPhoneDistanceM }, interruptedAt);
+    this.nextTransferMs = 0;
+  }
+
+  appendRecord(record: NewRecord, t?: string): void {
     const journal = this.journals.getCurrent();
     if (!journal) return;
     const liveRide = this.liveRides.get(journal);
     liveRide.applyRecord(this.journals.append(journal, record, t));
-    if (journal.owner !== 'watch' && record.type !== 'fix') this.connection.isSyncRequested = true;
+    if (journal.owner !== 'watch' && isSentInSync(record)) this.connection.isSyncRequested = true;
   }
 
   private applyEffects(): void {
     const { journals, connection, transport } = this;
     const nowMs = this.world.clock.nowMs();
+    startBackupIfDisconnected(this);
     if (nowMs >= this.nextTransferMs) {
       this.nextTransferMs = nowMs + TRANSFER_RETRY_INTERVAL_MS;
       for (const journal of journals.listOutbox()) {
         transport.transferFile(`${journal.rideId}.jsonl`, () =>
-          [journal, ...journals.listUnacked(journal)]
+          [journal, ...journals.listRecords(journal)]
             .map((line) => `${JSON.stringify(line)}\n`)
             .join(''),
         );

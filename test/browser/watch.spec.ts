@@ -78,6 +78,20 @@ test('a ride recorded without the phone is in History after reconnecting', async
   await expectOneRideInHistory(app, /1\.00\s?km/);
 });
 
+test('a ride started within reach of a phone that stays at home has its route', async ({ app }) => {
+  const watch = await openWithWatch(app);
+  await app.page.getByLabel('GPS signal').selectOption('Lost');
+  await watch.clickButtons('Start');
+  await expect(app.button('Pause')).toBeVisible();
+  await watch.panel.getByLabel('iPhone in reach').uncheck();
+  await app.advance(126);
+  await watch.panel.getByLabel('iPhone in reach').check();
+  await watch.clickButtons('Controls', 'Finish', 'Save ride');
+
+  await expect(app.button('Start')).toBeVisible();
+  await expectOneRideInHistory(app, /(0\.99|1\.00)\s?km/);
+});
+
 test('the phone shows "—" for heart rate while the watch is out of reach', async ({ app }) => {
   const watch = await openWithWatch(app);
   await startRide(app);
@@ -88,7 +102,7 @@ test('the phone shows "—" for heart rate while the watch is out of reach', asy
   await watch.panel.getByLabel('iPhone in reach').uncheck();
   await app.advance(15);
   await expect(field(app, 'Heart rate')).toContainText('—');
-  await expect(watch.screen).toContainText('iPhone out of reach');
+  await expect(watch.screen).toContainText('Recording on watch');
 });
 
 test('units changed on the watch in mid-ride apply to both devices', async ({ app }) => {

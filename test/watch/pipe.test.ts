@@ -18,6 +18,10 @@ test('the seeds cover both phone-owned and watch-owned rides', () => {
   expect(results.length - watchOwnedCount).toBeGreaterThan(30);
 });
 
+test('the seeds cover rides on which the phone stays behind', () => {
+  expect(results.filter(({ needsWatchRoute }) => needsWatchRoute).length).toBeGreaterThan(20);
+});
+
 test('the seeds verify more than 3,000 heart-rate readings', () => {
   expect(results.reduce((sum, { readingCount }) => sum + readingCount, 0)).toBeGreaterThan(3000);
 });

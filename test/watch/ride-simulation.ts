@@ -4,7 +4,7 @@ import type { Units } from '@/core/units';
 import type { SeededRandom } from './seeded-random';
 import type { UnreliableLink } from './unreliable-link';
 
-const SPEED_MPS = 8;
+export const SPEED_MPS = 8;
 export const HEART_RATE_INTERVAL_S = 5;
 
 /** Drives both devices through a ride with random commands, edits, disconnections and kills. */
@@ -12,9 +12,13 @@ export class RideSimulation {
   /** `bpm` is unique and increasing, so each reading can be identified in the stored track. */
   readonly readings: { rideId: string; timeMs: number; bpm: number }[] = [];
   readonly editsOnPhone: boolean;
+  readonly isPhoneStationary: boolean;
+  /** The time for which the watch has shown a running ride with its GPS on. */
+  watchGpsTimeS = 0;
   lastUnitsOnWatch: Units = 'metric';
   lapCount = 0;
   wasWatchOwned = false;
+  private firstRideId: string | undefined;
   private elapsedS = 0;
 
   constructor(
@@ -22,6 +26,7 @@ export class RideSimulation {
     private readonly random: SeededRandom,
   ) {
     this.editsOnPhone = random.nextBoolean(0.5);
+    this.isPhoneStationary = random.nextBoolean(0.25);
   }
 
   async runRide() {
@@ -29,7 +34,10 @@ export class RideSimulation {
     await link.launchPhone();
     await link.app!.permissions.location.request();
     await link.setInRange(random.nextBoolean(0.85));
-    if (random.nextBoolean(0.4)) await startRide(link.app!, SPEED_MPS);
+    const { rider } = link.app!.phone.recording;
+    rider.road.set('straight');
+    rider.pace.set(this.isPhoneStationary ? 0 : SPEED_MPS);
+    if (!this.isPhoneStationary && random.nextBoolean(0.5)) await startRide(link.app!);
     else await link.sendWatchEvent('startRide', { withPhone: random.nextBoolean(0.85) });
     if (random.nextBoolean(0.3)) {
       // If the response to `start` was lost, both devices now record the same ride.
@@ -80,9 +88,11 @@ export class RideSimulation {
   private async recordMeasurements() {
     const { link, readings, elapsedS } = this;
     const { ride, sensorMode } = link.watchState;
+    this.firstRideId ??= ride?.id;
     if (sensorMode === 'heartRateAndGps') {
       const fix = { ...offsetBy(HOME, 0, elapsedS * SPEED_MPS), hAccM: 5, speedMps: SPEED_MPS };
       await link.sendWatchEvent('recordFix', { fix });
+      if (ride?.id === this.firstRideId && !ride?.isPaused) this.watchGpsTimeS++;
     }
     if (ride && elapsedS % HEART_RATE_INTERVAL_S === 0) {
       const bpm = 90 + readings.length;

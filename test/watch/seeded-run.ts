@@ -2,13 +2,16 @@ import { expect } from 'vitest';
 import { liveRide, startRide } from '@test/support/rides';
 import type { TrackPoint } from '@/core/ride/ride';
 import { buildSetup } from '@/features/watch/setup';
-import { HEART_RATE_INTERVAL_S, RideSimulation } from './ride-simulation';
+import { HEART_RATE_INTERVAL_S, RideSimulation, SPEED_MPS } from './ride-simulation';
 import { createSeededRandom } from './seeded-random';
 import { UnreliableLink } from './unreliable-link';
 import type { WatchDriver } from './watch-driver';
 
 /** Exceeds both the longest packet delay and the retry interval of a file transfer. */
 const CONVERGENCE_TIME_S = 70;
+
+/** Exceeds the distance at which the watch takes over, with a margin for pauses. */
+const MIN_VERIFIED_ROUTE_M = 650;
 
 /** Simulates one ride over an unreliable link, and asserts that both devices converge. */
 export async function runSeededRide(driver: WatchDriver, seed: number) {
@@ -36,7 +39,10 @@ export async function runSeededRide(driver: WatchDriver, seed: number) {
     await expectSameState(link, simulation);
     const ride = await expectOneRide(link, simulation);
     const readingCount = await expectEachReadingOnce(link, simulation, ride);
-    return { wasWatchOwned: simulation.wasWatchOwned, readingCount };
+    const watchRouteM = simulation.watchGpsTimeS * SPEED_MPS;
+    const needsWatchRoute = simulation.isPhoneStationary && watchRouteM > MIN_VERIFIED_ROUTE_M;
+    if (needsWatchRoute) expect(Math.abs(ride.distanceM / watchRouteM - 1)).toBeLessThan(0.2);
+    return { wasWatchOwned: simulation.wasWatchOwned, needsWatchRoute, readingCount };
   } finally {
     await link.sendWatchEvent('uninstall', {});
   }

@@ -7,6 +7,15 @@ import {
   type JournalRecord,
 } from './protocol';
 
+export interface JournalFile {
+  header: JournalHeader;
+  entries: LogEntry[];
+  /** The phone recorded the route before this journal time. */
+  routeStartMs: number;
+  /** If the phone's copy of the ride is this long, it needs only the file's heart rates. */
+  minPhoneDistanceM: number;
+}
+
 export function toLogEntry(record: JournalRecord, startedAtMs: number): LogEntry | null {
   const tMs = Date.parse(record.t) - startedAtMs;
   if (tMs < 0) return null;
@@ -14,16 +23,19 @@ export function toLogEntry(record: JournalRecord, startedAtMs: number): LogEntry
   if (record.type === 'fix') {
     return { ...emptySample(tMs), fix: { altM: null, vAccM: null, speedMps: null, ...record.fix } };
   }
+  if (record.type === 'backupEnd') return null;
+  if (record.type !== 'cmd') return { kind: record.paused ? 'pause' : 'resume', tMs };
   const { action } = record;
-  return action === 'start' || action === 'discard' || action === 'leave'
-    ? null
-    : { kind: action, tMs };
+  if (action === 'discard' || action === 'leave') return null;
+  return { kind: action === 'start' ? 'resume' : action, tMs };
 }
 
-/** Parses the journal file of a watch-owned ride into log entries, chunk by chunk. */
+/** Parses a journal file into log entries, chunk by chunk. */
 export function createJournalReader() {
   const entries: LogEntry[] = [];
   let header: JournalHeader | undefined;
+  let routeStartMs = 0;
+  let minPhoneDistanceM = Infinity;
   let partialLine = '';
 
   function readLine(line: string) {
@@ -31,7 +43,10 @@ export function createJournalReader() {
     // Repeated headers and lines truncated by a kill do not decode, and are skipped.
     const record = decodeJson(journalRecordSchema, line);
     const entry = header && record && toLogEntry(record, Date.parse(header.startedAt));
-    if (entry) insertEntry(entries, entry);
+    if (!entry) return;
+    insertEntry(entries, entry);
+    if (record.type === 'backupStart') routeStartMs = entry.tMs;
+    if (record.type === 'cmd') minPhoneDistanceM = record.minPhoneDistanceM ?? Infinity;
   }
 
   return {
@@ -40,10 +55,17 @@ export function createJournalReader() {
       partialLine = lines.pop()!;
       lines.forEach(readLine);
     },
-    end(): { header: JournalHeader; entries: LogEntry[] } {
+    end(): JournalFile {
       readLine(partialLine);
-      if (header && entries.at(-1)?.kind === 'finish') return { header, entries };
-      throw new Error('Its file arrived incomplete.');
+      // A ride that was not resumed after a kill ends there, before its last readings.
+      const finishIndex = entries.findIndex(({ kind }) => kind === 'finish');
+      if (!header || finishIndex < 0) throw new Error('Its file arrived incomplete.');
+      return {
+        header,
+        entries: entries.slice(0, finishIndex + 1),
+        routeStartMs,
+        minPhoneDistanceM,
+      };
     },
   };
 }

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import type { DataSlot } from '../fields/data-page';
 import type { FieldType } from '../fields/field-table';
+import type { Totals } from '../ride/totals';
 import { settingsSchema, type Settings } from '../settings';
 import type { Measure } from '../units';
 
@@ -14,13 +15,36 @@ export const CLOCK_CHANGE_THRESHOLD_MS = 120_000;
 
 const recordFields = { seq: z.int(), t: z.iso.datetime() };
 
+/** The phone's totals, from which the watch's backup continues. */
+export const phoneTotalsSchema = z.object({
+  timerTimeS: z.number(),
+  movingTimeS: z.number(),
+  distanceM: z.number(),
+  maxSpeedMps: z.number(),
+  ascentM: z.number(),
+  descentM: z.number(),
+});
+
 export const journalRecordSchema = z.discriminatedUnion('type', [
   z.object({ ...recordFields, type: z.literal('hr'), bpm: z.int() }),
   z.object({
     ...recordFields,
     type: z.literal('cmd'),
     action: z.enum(['start', 'pause', 'resume', 'lap', 'finish', 'discard', 'leave']),
+    minPhoneDistanceM: z.optional(z.number()),
   }),
+  z.object({
+    ...recordFields,
+    type: z.literal(['interruption', 'phoneState']),
+    paused: z.boolean(),
+  }),
+  z.object({
+    ...recordFields,
+    type: z.literal('backupStart'),
+    paused: z.boolean(),
+    totals: phoneTotalsSchema,
+  }),
+  z.object({ ...recordFields, type: z.literal('backupEnd') }),
   z.object({
     ...recordFields,
     type: z.literal('fix'),
@@ -70,6 +94,7 @@ export const syncSchema = z.object({
 export type JournalRecord = z.infer<typeof journalRecordSchema>;
 export type Action = Extract<JournalRecord, { type: 'cmd' }>['action'];
 export type JournalHeader = z.infer<typeof journalHeaderSchema>;
+export type PhoneTotals = Pick<Totals, keyof z.infer<typeof phoneTotalsSchema>>;
 export type Edit = z.infer<typeof editSchema>;
 export type Sync = z.infer<typeof syncSchema>;
 export type Batch = NonNullable<Sync['journal']>;
@@ -86,7 +111,8 @@ export interface Setup extends Pick<Settings, 'units' | 'hrMax' | 'autoSegment'>
 }
 
 export interface Status {
-  ride?: { id: string; paused: boolean; short: boolean; notice?: string };
+  /** `totals` is absent while a recovered ride is being replayed. */
+  ride?: { id: string; paused: boolean; short: boolean; notice?: string; totals?: PhoneTotals };
   ack?: { journalId: string; seq: number };
 }
 

@@ -75,6 +75,13 @@ test('a pause older than 15 seconds is ignored', async () => {
   expect(getPhoneState()).toBe('recording');
 });
 
+test('a late start is backdated to the press', async () => {
+  const { app, deliverCommand } = await launchWithWatch();
+  const pressedAt = new Date(app.clock.nowMs() - 12_000).toISOString();
+  await deliverCommand('watch-ride', 'start', 12_000);
+  expect(app.store.get(app.recorder.rideAtom).startedAt).toBe(pressedAt);
+});
+
 test('a start older than 15 seconds is ignored', async () => {
   const { deliverCommand, getPhoneState } = await launchWithWatch();
   await deliverCommand('watch-ride', 'start', 16_000);

@@ -14,7 +14,9 @@ export function createCommandRunner({ store, clock, recorder }: WatchContext) {
   return async (rideId: string, action: Action, ageMs: number): Promise<void> => {
     const isFresh = Math.abs(ageMs) <= COMMAND_TTL_MS;
     // If `start` fails, the acknowledgement has no ride and the watch takes ownership.
-    if (action === 'start' && isFresh) return recorder.start(rideId).catch(() => undefined);
+    if (action === 'start' && isFresh) {
+      return recorder.start(rideId, Math.max(0, ageMs)).catch(() => undefined);
+    }
     if (store.get(recorder.rideAtom)?.id !== rideId) return;
     // A ride that is no longer short when `discard` arrives is saved instead.
     if (action === 'discard' && isShort()) return recorder.discard();

@@ -46,6 +46,17 @@ test('a ride continues after the watch app is killed', async () => {
     .toMatchObject([{ distanceM: expect.closeTo(2000, -1), movingTimeS: 250 }]);
 });
 
+test('a ride that is not resumed after a kill ends at the kill', async () => {
+  const { watch, performOnWatch, advanceSeconds, listRides } = await rideWithoutPhone();
+  watch.running.set(false);
+  await advanceSeconds(3600);
+  watch.running.set(true);
+  await advanceSeconds(10);
+  await performOnWatch('finish');
+  watch.inRange.set(true);
+  await expect.poll(listRides).toMatchObject([{ elapsedTimeS: 126 }]);
+});
+
 test('the watch keeps its file until the phone has stored the ride', async () => {
   let isDiskFull = false;
   const { app, watch, getModel, performOnWatch, advanceSeconds, listRides } =

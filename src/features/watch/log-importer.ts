@@ -1,15 +1,15 @@
 import { messageOf } from '@/core/errors';
 import { createSerialQueue } from '@/core/serial-queue';
-import { createJournalReader, rebaseEntries } from '@/core/watch/journal-file';
+import { createJournalReader } from '@/core/watch/journal-file';
 import type { WatchContext } from './context';
 import type { ReceivedLog } from './platform';
-import { findRideStartMs } from './ride-start';
+import { storeJournalFile } from './store-journal-file';
 
 const MAX_STORED_RIDE_IDS = 50;
 
 /** Returns a function that imports every journal file received from the watch. */
 export function createLogImporter(context: WatchContext): () => void {
-  const { link, store, clock, recorder, acknowledgements, pendingReadings, notices } = context;
+  const { link, store, clock, acknowledgements, pendingReadings, notices } = context;
   const enqueue = createSerialQueue();
 
   async function importLog(log: ReceivedLog) {
@@ -18,17 +18,13 @@ export function createLogImporter(context: WatchContext): () => void {
       reader.read(chunk);
       await clock.breathe();
     }
-    const { header, entries } = reader.end();
-    const { rideId: id, startedAt, utcOffsetMin } = header;
+    const file = reader.end();
+    const id = file.header.rideId;
     const { storedRideIds } = store.get(acknowledgements.atom);
     // The rider may have deleted the ride since its first copy arrived.
     if (storedRideIds.includes(id)) return;
 
-    // If both devices recorded the ride, it began on the phone when `start` arrived there.
-    const watchStartMs = Date.parse(startedAt);
-    const rideStartMs = (await findRideStartMs(context, id)) ?? watchStartMs;
-    const rebasedEntries = rebaseEntries(entries, rideStartMs - watchStartMs);
-    await recorder.importLog({ id, startedAt, utcOffsetMin }, rebasedEntries);
+    await storeJournalFile(context, file);
     await acknowledgements.save(
       'storedRideIds',
       [...storedRideIds, id].slice(-MAX_STORED_RIDE_IDS),

@@ -1,4 +1,4 @@
-/** A copy of the journal file of a watch-owned ride. The watch keeps the original. */
+/** A copy of the journal file of a finished ride. The watch keeps the original. */
 export interface ReceivedLog {
   readChunks(): Iterable<string>;
   remove(): void;

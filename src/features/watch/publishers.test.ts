@@ -15,6 +15,18 @@ describe('values', () => {
     expect([readWatchField('distance'), readWatchField('time')]).toEqual(['1.00', '2:05']);
   });
 
+  test('are current again after reconnecting', async () => {
+    const { app, watch, advanceSeconds, readWatchField } = await launchWithWatch();
+    await startRide(app);
+    await advanceSeconds(60);
+    watch.inRange.set(false);
+    await advanceSeconds(30);
+    app.phone.recording.rider.pace.set(10);
+    watch.inRange.set(true);
+    await advanceSeconds(10);
+    expect([readWatchField('speed'), readWatchField('hr')]).toEqual(['36.0', '140']);
+  });
+
   test('are sent at most once a second', async () => {
     const { app, advanceSeconds, sentMessages } = await launchWithWatch();
     await startRide(app);

@@ -1,7 +1,7 @@
 import { atom, type Getter } from 'jotai/vanilla';
 import { selectAtom } from 'jotai/vanilla/utils';
 import { isShortRide } from '@/core/ride/totals';
-import type { Status } from '@/core/watch/protocol';
+import { phoneTotalsSchema, type Status } from '@/core/watch/protocol';
 import { createDistinctAtom } from './distinct-atom';
 import type { WatchContext } from './context';
 
@@ -45,7 +45,11 @@ export function startStatusPublisher(context: WatchContext) {
 
   function send(ack?: Status['ack']) {
     const status = store.get(statusAtom);
-    if (status) channel.send({ type: 'status', ...status, ack });
+    if (!status) return;
+    // The totals change every second, so they are attached here and do not trigger a message.
+    const live = store.get(recorder.liveAtom);
+    const totals = live ? phoneTotalsSchema.parse(live.ride) : undefined;
+    channel.send({ type: 'status', ride: status.ride && { ...status.ride, totals }, ack });
   }
   store.sub(statusAtom, send);
   send();
