@@ -25,7 +25,7 @@ export async function runSeededRide(driver: WatchDriver, seed: number) {
     // Packets of the first ride are still in flight when the second ride starts.
     const app = link.app!;
     const isPhoneIdle = app.store.get(app.recorder.stateAtom) === 'idle';
-    const secondRideId = isPhoneIdle ? await startRide(app) : null;
+    const secondRideId = isPhoneIdle ? await startRide(app, SPEED_MPS) : null;
     await simulation.advanceTime(20, () => simulation.injectWatchFault());
     link.injectsFaults = false;
     await link.setInRange(true);

@@ -1,7 +1,6 @@
 import * as z from 'zod/mini';
 import type { DataSlot } from '../fields/data-page';
 import type { FieldType } from '../fields/field-table';
-import type { Totals } from '../ride/totals';
 import { settingsSchema, type Settings } from '../settings';
 import type { Measure } from '../units';
 
@@ -94,7 +93,7 @@ export const syncSchema = z.object({
 export type JournalRecord = z.infer<typeof journalRecordSchema>;
 export type Action = Extract<JournalRecord, { type: 'cmd' }>['action'];
 export type JournalHeader = z.infer<typeof journalHeaderSchema>;
-export type PhoneTotals = Pick<Totals, keyof z.infer<typeof phoneTotalsSchema>>;
+export type PhoneTotals = z.infer<typeof phoneTotalsSchema>;
 export type Edit = z.infer<typeof editSchema>;
 export type Sync = z.infer<typeof syncSchema>;
 export type Batch = NonNullable<Sync['journal']>;

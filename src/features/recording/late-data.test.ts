@@ -138,6 +138,15 @@ test("a log imported from mid-ride keeps the phone's earlier pause", async () =>
   expect((await app.rides.get(id))!.totals.timerTimeS).toBe(160);
 });
 
+test("a lap that reached the phone 10 s late is not doubled by the watch's log", async () => {
+  const { app, id, play } = await startScriptedRide();
+  await play(40, createGpsSample);
+  await app.recorder.lap();
+  const log = createWatchLog(100).toSpliced(31, 0, { kind: 'lap', tMs: 30_000 });
+  await app.recorder.importLog(createIdentity(id), log);
+  expect((await app.rides.get(id))!.segments).toHaveLength(2);
+});
+
 test('a start with `elapsedMs` backdates the ride', async () => {
   const { app, play } = await startScriptedRide();
   await app.recorder.discard();

@@ -1,11 +1,11 @@
 import type { ButtonEvent, LogEntry, Sample } from '@/core/ride/log';
+import { COMMAND_TTL_MS } from '@/core/watch/protocol';
 import type { LogSource } from '@/storage/rides/ride-log';
 import { SAMPLE_INTERVAL_MS, STRAP_GAP_MS } from './sampler';
 
 // The watch is on the rider and the phone may lie at home, so a short gap does not switch back.
 const IMPORTED_FIXES_LEAD_MS = 300_000;
-// One press can be logged on both sides.
-const SAME_LAP_MS = 2000;
+const MAX_CLOCK_SKEW_MS = 2000;
 
 /**
  * Makes one log of entries from several sources, given in time order. Live entries alone pass
@@ -16,7 +16,7 @@ export function createLogMerger(importedUntilMs: number, emit: (entry: LogEntry)
   let held: { sample: Sample; sources: LogSource[] } | null = null;
   let lastImportedFixMs = -Infinity;
   let lastLiveHrMs = -Infinity;
-  let lastLap = { tMs: -Infinity, source: 'live' };
+  let unmatchedLaps: { source: LogSource; expiryMs: number }[] = [];
   let isPaused = false;
   let isPhonePaused = false;
   let hasImportStarted = false;
@@ -59,10 +59,21 @@ export function createLogMerger(importedUntilMs: number, emit: (entry: LogEntry)
   const isWatchLeading = (tMs: number) =>
     tMs <= importedUntilMs && tMs - lastImportedFixMs < IMPORTED_FIXES_LEAD_MS;
 
+  /** A lap pressed on the watch is logged there, and again when the command reaches the phone. */
+  function addLap(source: LogSource, tMs: number) {
+    unmatchedLaps = unmatchedLaps.filter(({ expiryMs }) => expiryMs >= tMs);
+    if (unmatchedLaps[0] && unmatchedLaps[0].source !== source) {
+      unmatchedLaps.shift();
+      return;
+    }
+    const maxLatencyMs = source === 'imported' ? COMMAND_TTL_MS : 0;
+    unmatchedLaps.push({ source, expiryMs: tMs + maxLatencyMs + MAX_CLOCK_SKEW_MS });
+    emitEvent({ kind: 'lap', tMs });
+  }
+
   function addButton(source: LogSource, { kind, tMs }: ButtonEvent) {
     if (kind === 'lap') {
-      if (source === lastLap.source || tMs - lastLap.tMs > SAME_LAP_MS) emitEvent({ kind, tMs });
-      lastLap = { tMs, source };
+      addLap(source, tMs);
     } else if (kind !== 'finish') {
       if (source === 'live') isPhonePaused = kind === 'pause';
       const isWithinImport = hasImportStarted && tMs <= importedUntilMs;

@@ -1,5 +1,4 @@
 import { atom, type Getter } from 'jotai/vanilla';
-import { selectAtom } from 'jotai/vanilla/utils';
 import { isShortRide } from '@/core/ride/totals';
 import { phoneTotalsSchema, type Status } from '@/core/watch/protocol';
 import { createDistinctAtom } from './distinct-atom';
@@ -10,11 +9,6 @@ const FIRST_FIX_TIMEOUT_S = 15;
 /** Publishes the state of the current ride, and opens the watch app when a ride starts. */
 export function startStatusPublisher(context: WatchContext) {
   const { store, recorder, channel, link, pairedAtom, reachableAtom } = context;
-
-  // The `finishing` state keeps the previous value.
-  const pausedAtom = selectAtom(recorder.stateAtom, (state, wasPaused: boolean = false) =>
-    state === 'finishing' ? wasPaused : state === 'paused',
-  );
 
   function getNotice(get: Getter): string | undefined {
     // iOS may deny location updates that start in the background, until the app is opened.
@@ -35,7 +29,7 @@ export function startStatusPublisher(context: WatchContext) {
       return {
         ride: {
           id: ride.id,
-          paused: get(pausedAtom),
+          paused: get(recorder.isPausedAtom),
           short: live !== null && isShortRide(live.ride),
           notice: getNotice(get),
         },

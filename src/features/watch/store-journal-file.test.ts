@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { finishRide, startRide } from '@test/support/rides';
 import { launchWithWatch } from '@test/support/watch';
 
-const nearly = (distanceM: number) => expect.closeTo(distanceM, -2);
+const matchDistance = (distanceM: number) => expect.closeTo(distanceM, -2);
 
 /** Starts on the watch within range, and rides 2 km while the phone stays indoors without GPS. */
 async function leavePhoneAtHome() {
@@ -33,7 +33,9 @@ test('a ride finished away from a phone left at home has its route', async () =>
   await advanceSeconds(60);
   watch.inRange.set(true);
   await advanceSeconds(10);
-  await expect.poll(listRides).toMatchObject([{ distanceM: nearly(2000), elapsedTimeS: 250 }]);
+  await expect
+    .poll(listRides)
+    .toMatchObject([{ distanceM: matchDistance(2000), elapsedTimeS: 250 }]);
 });
 
 test('a ride finished beside a phone left at home has its route', async () => {
@@ -42,7 +44,7 @@ test('a ride finished beside a phone left at home has its route', async () => {
   await advanceSeconds(1);
   await performOnWatch('finish');
   await advanceSeconds(10);
-  await expect.poll(listRides).toMatchObject([{ distanceM: nearly(2000), avgHr: 140 }]);
+  await expect.poll(listRides).toMatchObject([{ distanceM: matchDistance(2000), avgHr: 140 }]);
 });
 
 test.each(['finish', 'discard'])(
@@ -52,7 +54,7 @@ test.each(['finish', 'discard'])(
     await app.recorder[action]();
     watch.inRange.set(true);
     await advanceSeconds(10);
-    await expect.poll(listRides).toMatchObject([{ distanceM: nearly(2000) }]);
+    await expect.poll(listRides).toMatchObject([{ distanceM: matchDistance(2000) }]);
   },
 );
 
@@ -62,7 +64,9 @@ test('Finish on the phone ends a ride that the watch has taken over', async () =
   await advanceSeconds(1);
   await finishRide(app);
   await advanceSeconds(10);
-  await expect.poll(app.phone.health.workouts.get).toMatchObject([{ distanceM: nearly(2000) }]);
+  await expect
+    .poll(app.phone.health.workouts.get)
+    .toMatchObject([{ distanceM: matchDistance(2000) }]);
 });
 
 test('the watch completes a ride whose phone stops recording positions', async () => {
@@ -76,7 +80,7 @@ test('the watch completes a ride whose phone stops recording positions', async (
   await expect.poll(listRides).toHaveLength(1);
   const [{ id }] = await listRides();
   expect((await app.rides.get(id)).totals).toMatchObject({
-    distanceM: nearly(2000),
+    distanceM: matchDistance(2000),
     timerTimeS: 250,
   });
 });
@@ -106,7 +110,7 @@ test("a kill of the watch app does not erase what the phone recorded of the watc
   await performOnWatch('finish');
   watch.inRange.set(true);
   await advanceSeconds(10);
-  await expect.poll(listRides).toMatchObject([{ distanceM: nearly(2000) }]);
+  await expect.poll(listRides).toMatchObject([{ distanceM: matchDistance(2000) }]);
 });
 
 test('a merge that a kill interrupts is completed at the next launch', async () => {
