@@ -10,6 +10,8 @@ import {
 export interface JournalFile {
   header: JournalHeader;
   entries: LogEntry[];
+  /** The entries from `routeStartMs` to the finish. */
+  routeEntries: LogEntry[];
   /** The phone recorded the route before this journal time. */
   routeStartMs: number;
   /** If the phone's copy of the ride is this long, it needs only the file's heart rates. */
@@ -60,12 +62,10 @@ export function createJournalReader() {
       // A ride that was not resumed after a kill ends there, before its last readings.
       const finishIndex = entries.findIndex(({ kind }) => kind === 'finish');
       if (!header || finishIndex < 0) throw new Error('Its file arrived incomplete.');
-      return {
-        header,
-        entries: entries.slice(0, finishIndex + 1),
-        routeStartMs,
-        minPhoneDistanceM,
-      };
+      const routeEntries = entries
+        .slice(0, finishIndex + 1)
+        .filter(({ tMs }) => tMs >= routeStartMs);
+      return { header, entries, routeEntries, routeStartMs, minPhoneDistanceM };
     },
   };
 }

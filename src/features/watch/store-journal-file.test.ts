@@ -113,6 +113,19 @@ test("a kill of the watch app does not erase what the phone recorded of the watc
   await expect.poll(listRides).toMatchObject([{ distanceM: matchDistance(2000) }]);
 });
 
+test('heart rate measured after a kill in a backup reaches the phone', async () => {
+  const { watch, performOnWatch, advanceSeconds, listRides } = await disconnectInMidRide();
+  await advanceSeconds(30);
+  watch.running.set(false);
+  watch.running.set(true);
+  watch.heartRate.set(180);
+  await advanceSeconds(30);
+  await performOnWatch('finish');
+  watch.inRange.set(true);
+  await advanceSeconds(10);
+  await expect.poll(listRides).toMatchObject([{ maxHr: 180 }]);
+});
+
 test('a merge that a kill interrupts is completed at the next launch', async () => {
   const { device, app, advanceSeconds } = await launchWithWatch({
     memory: { 'watch.inRange': false },

@@ -42,10 +42,9 @@ async function finishPhoneRide(deps: WatchDeps, file: JournalFile, rideStartMs: 
 
 function importRoute({ recorder }: WatchDeps, file: JournalFile, id: string, rideStartMs: number) {
   const { startedAt, utcOffsetMin } = file.header;
-  const entries = file.entries.filter(({ tMs }) => tMs >= file.routeStartMs);
   return recorder.importLog(
     { id, startedAt: new Date(rideStartMs).toISOString(), utcOffsetMin },
-    rebaseEntries(entries, rideStartMs - Date.parse(startedAt)),
+    rebaseEntries(file.routeEntries, rideStartMs - Date.parse(startedAt)),
   );
 }
 
