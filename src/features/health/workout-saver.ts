@@ -3,11 +3,12 @@ import { messageOf } from '@/core/errors';
 import { createSerialQueue } from '@/core/serial-queue';
 import { buildBatches, buildWorkout } from '@/core/workout/build-workout';
 import {
-  countHealthTry,
+  beginHealthAttempt,
+  completeHealthSave,
   failHealthSave,
   listHealthSaves,
   queueHealthSave,
-  removeHealthSave,
+  requeueSavedRide,
   type HealthSave,
 } from '@/storage/health-saves';
 import type { Basics } from '../basics';
@@ -15,6 +16,8 @@ import type { Recorder } from '../recording/recorder';
 import type { RideLibrary } from '../rides/ride-library';
 import type { HealthPlatform } from './platform';
 import type { Health } from './service';
+
+const SYNC_VERSIONS_PER_REVISION = 1000;
 
 interface Deps extends Basics, HealthPlatform {
   health: Health;
@@ -46,11 +49,11 @@ export function createWorkoutSaver(deps: Deps): WorkoutSaver {
     return saves;
   }
 
-  function saveWaiting() {
+  function processQueue() {
     enqueue(async () => {
       for (const { rideId, error } of await reload()) {
         if (error !== null) continue;
-        await trySave(deps, rideId).catch((cause: unknown) =>
+        await saveQueuedRide(deps, rideId).catch((cause: unknown) =>
           database.write((db) => failHealthSave(db, rideId, messageOf(cause))),
         );
         await reload();
@@ -67,9 +70,11 @@ export function createWorkoutSaver(deps: Deps): WorkoutSaver {
     if (store.get(settings.atom).saveToHealth && store.get(allowedAtom))
       await queueHealthSave(db, rideId);
   });
-  rides.events.on('added', saveWaiting);
-  store.sub(appActiveAtom, () => store.get(appActiveAtom) && saveWaiting());
-  saveWaiting();
+  recorder.addRevisionHook(requeueSavedRide);
+  rides.events.on('added', processQueue);
+  rides.events.on('changed', processQueue);
+  store.sub(appActiveAtom, () => store.get(appActiveAtom) && processQueue());
+  processQueue();
 
   return {
     allowedAtom,
@@ -80,12 +85,12 @@ export function createWorkoutSaver(deps: Deps): WorkoutSaver {
         throw new Error('Health does not let Bike Computer write workouts.');
       await database.write((db) => queueHealthSave(db, rideId));
       await reload();
-      saveWaiting();
+      processQueue();
     },
   };
 }
 
-async function trySave(
+async function saveQueuedRide(
   { store, database, healthStore, rides, watch, appActiveAtom }: Deps,
   rideId: string,
 ) {
@@ -93,14 +98,15 @@ async function trySave(
   // A locked phone takes a workout but not its route, so the ride waits for the unlock.
   if (!store.get(appActiveAtom)) return;
 
-  // Counted before the try, so that a kill cannot make the next one reuse its version.
-  const version = await database.write((db) => countHealthTry(db, rideId));
+  // Stored before the save, so that the attempt after a kill has a higher sync version.
+  const attempt = await database.write((db) => beginHealthAttempt(db, rideId));
   const finished = await rides.get(rideId);
-  if (version !== undefined && finished && !finished.ride.healthSaved) {
-    const source = { finished, version, allowed: healthStore.allowedParts() };
-    const batches = buildBatches(source, rides.track(rideId));
-    if ((await healthStore.saveWorkout(buildWorkout(source), batches)) === 'locked') return;
-    await rides.update(rideId, { healthSaved: true });
-  }
-  await database.write((db) => removeHealthSave(db, rideId));
+  if (!attempt || !finished) return;
+
+  const version = attempt.rideRevision * SYNC_VERSIONS_PER_REVISION + attempt.attemptCount;
+  const source = { finished, version, allowed: healthStore.allowedParts() };
+  const batches = buildBatches(source, rides.track(rideId));
+  if ((await healthStore.saveWorkout(buildWorkout(source), batches)) === 'locked') return;
+  await rides.update(rideId, { healthSaved: true });
+  await database.write((db) => completeHealthSave(db, rideId, attempt.rideRevision));
 }

@@ -94,6 +94,8 @@ export interface Recorder {
   importLog(ride: RideIdentity, entries: LogEntry[]): Promise<void>;
   /** Runs `work` in the transaction that stores a new finished ride, so no kill falls between. */
   withEachFinishedRide(work: (db: Queries, rideId: string) => Promise<void>): void;
+  /** Runs `work` in the transaction that recomputes a finished ride from late data. */
+  addRevisionHook(work: (db: Queries, rideId: string) => Promise<void>): void;
   /** Completes any finish that a kill cut short. Called once, after every `withEachFinishedRide`. */
   saveEndedRides(): void;
 }

@@ -137,6 +137,7 @@ export async function createRecorder(deps: Deps): Promise<Recorder> {
     },
 
     withEachFinishedRide: summaries.withEachFinishedRide,
+    addRevisionHook: summaries.addRevisionHook,
 
     saveEndedRides() {
       const save = () =>

@@ -33,6 +33,7 @@ export type SummariesDeps = Pick<Basics, 'database' | 'clock' | 'reportError'> &
 export function createSummaries(deps: SummariesDeps) {
   const { database, clock, rides } = deps;
   const finishWork: FinishWork[] = [];
+  const revisionWork: FinishWork[] = [];
   const underWay = new Map<string, Promise<void>>();
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let cancelRetry: Cancel | undefined;
@@ -77,7 +78,7 @@ export function createSummaries(deps: SummariesDeps) {
       await writeChunks(db);
       await writeResult(db, recording, { ...result, outline });
       await updateRecording(db, rideId, { stage: 'summarized' });
-      if (isNew) for (const work of finishWork) await work(db, rideId);
+      for (const work of isNew ? finishWork : revisionWork) await work(db, rideId);
     });
     if (!isStored) return;
     isolateErrors(() => rides.events.emit(isNew ? 'added' : 'changed', rideId), deps.reportError);
@@ -123,5 +124,6 @@ export function createSummaries(deps: SummariesDeps) {
     settle,
     settleAll,
     withEachFinishedRide: (work: FinishWork) => void finishWork.push(work),
+    addRevisionHook: (work: FinishWork) => void revisionWork.push(work),
   };
 }
