@@ -31,6 +31,14 @@ export function AppTabs() {
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
+
+  function selectTab(name: string) {
+    // `useScrollToTop` listens for this event.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <View
       role="navigation"
@@ -52,7 +60,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               key={name}
               role={TAB_ROLE}
               aria-selected={selected}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => selectTab(name)}
               style={styles.tab}
             >
               <Icon icon={icon} color={color} />

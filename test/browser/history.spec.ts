@@ -89,3 +89,13 @@ test('a long history scrolls to its oldest ride without rendering every row', as
   }).toPass({ intervals: [50], timeout: 60_000 });
   await expect.poll(() => getRideRows(app).count()).toBeLessThan(70);
 });
+
+test('a second tap on the History tab scrolls to the newest ride', async ({ app }) => {
+  await app.open();
+  await copyRides(await buildHistoryDatabase(20), app.page);
+  await app.page.goto('/history');
+  await app.button(/^Ride 1 /).scrollIntoViewIfNeeded();
+  await expect(app.button(/^Ride 20 /)).not.toBeInViewport();
+  await app.tab('History').click();
+  await expect(app.button(/^Ride 20 /)).toBeInViewport();
+});

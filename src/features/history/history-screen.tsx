@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useScrollToTop } from 'expo-router';
 import Bike from 'lucide-react-native/icons/bike';
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { formatMonth, localStart } from '@/core/calendar';
 import { Screen } from '@/ui/screen';
@@ -28,6 +28,8 @@ export function HistoryScreen() {
 
 function RideList() {
   const { rides } = useServices();
+  const listRef = useRef<FlatList<ListedRide>>(null);
+  useScrollToTop(listRef);
   const { data, error, refetch, fetchNextPage, hasNextPage } = useInfiniteQuery({
     ...useRideQueryOptions('ride list'),
     queryKey: ['ride list'],
@@ -56,6 +58,7 @@ function RideList() {
   }
   return (
     <FlatList
+      ref={listRef}
       data={listed}
       initialNumToRender={8}
       windowSize={7}
