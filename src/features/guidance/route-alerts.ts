@@ -1,4 +1,5 @@
 import type { Basics } from '../basics';
+import type { Notice } from '../notices/notices';
 import type { RoutesPlatform } from '../routes/platform';
 
 export type RouteAlertDependencies = Pick<
@@ -7,16 +8,17 @@ export type RouteAlertDependencies = Pick<
 > &
   Pick<RoutesPlatform, 'showRouteNotification'>;
 
-interface RouteAlert {
+interface RouteAlert extends Notice {
   tone: 'warning' | 'success';
-  title: string;
-  detail?: string;
 }
+
+const RIDE_SCREEN_PATHNAME = '/';
 
 export const OFF_ROUTE_ALERT: RouteAlert = {
   tone: 'warning',
   title: 'Off route',
   detail: 'Turn back, or find the route on the map.',
+  hiddenOnPathname: RIDE_SCREEN_PATHNAME,
 };
 
 export const BACK_ON_ROUTE_ALERT: RouteAlert = { tone: 'success', title: 'Back on route' };

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +14,7 @@ const DISPLAY_DURATION_MS = 6000;
 export function NoticeCard() {
   const { notices } = useServices();
   const notice = useAtomValue(notices.currentAtom);
+  const pathname = usePathname();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -21,7 +23,7 @@ export function NoticeCard() {
     return () => clearTimeout(timer);
   }, [notice, notices]);
 
-  if (!notice) return null;
+  if (!notice || notice.hiddenOnPathname === pathname) return null;
   const { tone, title, detail, figures } = notice;
   return (
     <View role="region" aria-label="Notice" style={[styles.card, { top: insets.top }]}>

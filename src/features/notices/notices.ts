@@ -7,6 +7,8 @@ export interface Notice {
   title: string;
   detail?: string;
   figures?: (Measure & { label: string })[];
+  /** The screen that shows the same state itself, so needs no card. */
+  hiddenOnPathname?: string;
 }
 
 /** A brief card over whatever screen is showing. */

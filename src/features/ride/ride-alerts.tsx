@@ -6,6 +6,7 @@ import { Banner } from '@/ui/banner';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { space, useTheme } from '@/ui/theme';
+import { useAnnouncement } from '@/ui/use-announcement';
 import { LocationBanner } from '../permissions/location-banner';
 import { useAtomInView } from '../use-atom-in-view';
 import { useServices } from '../use-services';
@@ -19,6 +20,7 @@ export function RideAlerts({ inView, hasLocation }: { inView: boolean; hasLocati
   );
   const offRoute = useAtomInView(offRouteAtom, inView);
   const warning = useAtomInView(recorder.warningAtom, inView);
+  useAnnouncement(offRoute && inView ? 'Off route' : undefined);
   return (
     <>
       {(warning || !hasLocation) && (
