@@ -45,6 +45,28 @@ body > div > div {
     sans-serif;
 }
 
+/* With no room for the panels beside it, the phone fills the window and they go below it. */
+@media (width < 780px) {
+  body {
+    width: min(var(--phone-width), 100%);
+    height: 100dvh;
+    margin: 0 auto;
+    box-shadow: none;
+  }
+
+  #root,
+  body > div > div {
+    border-radius: 0;
+  }
+
+  #panels {
+    top: calc(100% + 12px);
+    left: 0;
+    width: 100%;
+    height: auto;
+  }
+}
+
 .panels {
   columns: 280px;
   column-gap: 12px;
