@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import type { StravaServer } from '@dev/strava/server/strava-server';
 import { computeExpectedTotals } from './ground-truth';
 import { HEART_RATE_BPM } from './killable-app';
 import { runScenario } from './run-scenario';
@@ -11,6 +12,16 @@ const MAX_LOSS_PER_KILL_S = 5;
 function expectInRange(name: string, actual: number, min: number, max: number) {
   expect.soft(actual, name).toBeGreaterThanOrEqual(min);
   expect.soft(actual, name).toBeLessThanOrEqual(max);
+}
+
+/**
+ * The server rejects a duplicate, so its activities cannot show a repeated upload. A poll proves that
+ * the app has stored the upload's id, so it has no reason to send the file again.
+ */
+function countUploadsAfterFirstPoll({ requests }: StravaServer) {
+  const calls = requests.map(({ call }) => call);
+  const callsAfterPoll = calls.slice(calls.indexOf('GET /api/v3/uploads/:id'));
+  return callsAfterPoll.filter((call) => call === 'POST /api/v3/uploads').length;
 }
 
 test.each(SEEDS)('a ride under random faults is stored and synced once: seed %i', async (seed) => {
@@ -29,6 +40,7 @@ test.each(SEEDS)('a ride under random faults is stored and synced once: seed %i'
   const { totals, segments } = (await app.rides.get(rideId))!;
   const syncedRides = [{ distanceM: expect.closeTo(totals.distanceM, 0) }];
   expect.soft(server.activities).toMatchObject(syncedRides);
+  expect.soft(countUploadsAfterFirstPoll(server)).toBe(0);
   expect.soft(app.phone.health.workouts.get()).toMatchObject(syncedRides);
 
   // Filters restart with each interval, so the tolerances are per interval.
