@@ -14,3 +14,18 @@ export async function withTimeout<T>(
     cancel();
   }
 }
+
+/** For a `call` that cannot be aborted: it continues, and a late result is ignored. */
+export function rejectOnTimeout<T>(
+  clock: Clock,
+  timeoutMs: number,
+  callName: string,
+  call: Promise<T>,
+): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const cancelTimer = clock.after(timeoutMs, () =>
+      reject(new Error(`${callName} timed out after ${timeoutMs} ms.`)),
+    );
+    call.finally(cancelTimer).then(resolve, reject);
+  });
+}

@@ -1,3 +1,4 @@
+import { rejectOnTimeout } from '@/core/with-timeout';
 import type { BasicPlatform } from '@/features/basics';
 import type { HealthPlatform } from '@/features/health/platform';
 import type { PermissionSource } from '@/features/permissions/permission';
@@ -21,12 +22,7 @@ export function addStartupTimeouts(platform: BasicPlatform & AwaitedAdapters): A
   const { clock, reportError, permissionSources, healthStore, stravaVault, watchLink } = platform;
 
   function addTimeout<Result>(name: string, call: Promise<Result>): Promise<Result> {
-    return new Promise((resolve, reject) => {
-      const cancelTimer = clock.after(STARTUP_TIMEOUT_MS, () =>
-        reject(new Error(`${name} timed out after ${STARTUP_TIMEOUT_MS} ms.`)),
-      );
-      call.finally(cancelTimer).then(resolve, reject);
-    });
+    return rejectOnTimeout(clock, STARTUP_TIMEOUT_MS, name, call);
   }
 
   function addCheckTimeout(source: PermissionSource): PermissionSource {

@@ -2,6 +2,7 @@ import type { Cancel, Clock } from '@/core/clock';
 import { parseBatteryPercent } from '@/core/sensors/packets';
 import { GATT_UUIDS, SENSOR_PROFILES } from '@/core/sensors/profiles';
 import type { SerialQueue } from '@/core/serial-queue';
+import { rejectOnTimeout } from '@/core/with-timeout';
 import type { ConnectionListener } from '@/features/sensors/platform';
 import {
   disconnectSensor,
@@ -66,12 +67,12 @@ export function maintainConnection(
   }
 
   function subscribeWithTimeout() {
-    return new Promise<void>((resolve, reject) => {
-      const cancelTimeout = clock.after(SETUP_TIMEOUT_MS, () =>
-        reject(new Error(`Setup of sensor ${sensorId} timed out after ${SETUP_TIMEOUT_MS} ms`)),
-      );
-      subscribeToMeasurements().finally(cancelTimeout).then(resolve, reject);
-    });
+    return rejectOnTimeout(
+      clock,
+      SETUP_TIMEOUT_MS,
+      `Setup of sensor ${sensorId}`,
+      subscribeToMeasurements(),
+    );
   }
 
   async function subscribeToMeasurements() {
