@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type * as z from 'zod/mini';
+import { decodeJson } from '@/core/decode-json';
 import type { Queries } from './database';
 import { preferences } from './schema/preferences';
 
@@ -10,11 +11,7 @@ export async function readPreference<T>(
   schema: z.ZodMiniType<T>,
 ): Promise<T | undefined> {
   const row = await db.select().from(preferences).where(eq(preferences.key, key)).get();
-  try {
-    return row && schema.parse(JSON.parse(row.json));
-  } catch {
-    return undefined;
-  }
+  return row && decodeJson(schema, row.json);
 }
 
 export async function writePreference(db: Queries, key: string, value: unknown): Promise<void> {

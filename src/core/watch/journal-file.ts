@@ -1,6 +1,6 @@
+import { decodeJson } from '../decode-json';
 import { emptySample, type LogEntry } from '../ride/log';
 import {
-  decodeJson,
   journalHeaderSchema,
   journalRecordSchema,
   type JournalHeader,

@@ -134,12 +134,3 @@ export function getSlotKey({ fieldType, scope }: DataSlot): string {
 export function closesJournal(record: JournalRecord): boolean {
   return record.type === 'cmd' && ['finish', 'discard', 'leave'].includes(record.action);
 }
-
-/** Returns undefined if `json` is malformed or does not match `schema`. */
-export function decodeJson<T>(schema: z.ZodMiniType<T>, json: string): T | undefined {
-  try {
-    return schema.safeParse(JSON.parse(json)).data;
-  } catch {
-    return undefined;
-  }
-}

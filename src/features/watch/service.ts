@@ -1,6 +1,7 @@
 import { atom, type PrimitiveAtom } from 'jotai/vanilla';
+import { decodeJson } from '@/core/decode-json';
 import { createSerialQueue } from '@/core/serial-queue';
-import { decodeJson, syncSchema, type Sync } from '@/core/watch/protocol';
+import { syncSchema, type Sync } from '@/core/watch/protocol';
 import { loadAcknowledgements } from './acknowledgements';
 import { createChannel } from './channel';
 import type { WatchContext, WatchDeps } from './context';
