@@ -2,13 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { readFit } from '@dev/export/read-fit';
 import { SUBSCRIBER } from '../support/routes';
 import { expect, test, type App } from './app';
-import { finishAndSave, readField, startRide } from './ride-steps';
-
-async function recordRide(app: App) {
-  await startRide(app);
-  await app.advance(120);
-  await finishAndSave(app);
-}
+import { readField, recordRide } from './ride-steps';
 
 async function clickAndDownload(app: App, buttonName: string | RegExp) {
   const [download] = await Promise.all([
@@ -20,7 +14,7 @@ async function clickAndDownload(app: App, buttonName: string | RegExp) {
 
 test('acceptance 6: Export GPX opens the paywall for a free rider', async ({ app, page }) => {
   await app.open();
-  await recordRide(app);
+  await recordRide(app, 120);
   await app.button(/^Export GPX/).click();
   await expect(page.getByRole('dialog', { name: 'Bike Computer Pro' })).toBeVisible();
 
@@ -31,7 +25,7 @@ test('acceptance 6: Export GPX opens the paywall for a free rider', async ({ app
 
 test('subscribing at the paywall completes the requested export', async ({ app }) => {
   await app.open();
-  await recordRide(app);
+  await recordRide(app, 120);
   await app.button(/^Export GPX/).click();
   const { fileName, bytes } = await clickAndDownload(app, 'Subscribe');
   expect(fileName).toMatch(/ ride\.gpx$/i);
@@ -42,7 +36,7 @@ test('acceptance 11: Export FIT shares a .fit file that passes strict decoding',
   app,
 }) => {
   await app.open(SUBSCRIBER.memory);
-  await recordRide(app);
+  await recordRide(app, 120);
   const { fileName, bytes } = await clickAndDownload(app, /^Export FIT/);
   expect(fileName).toMatch(/\.fit$/);
   const distanceM = (await readFit(bytes)).sessions![0]!.total_distance!;
@@ -52,7 +46,7 @@ test('acceptance 11: Export FIT shares a .fit file that passes strict decoding',
 
 test('a failed export shows its cause', async ({ app }) => {
   await app.open(SUBSCRIBER.memory);
-  await recordRide(app);
+  await recordRide(app, 120);
   await app.panel('Share sheet').getByLabel('No room for files').check();
   await app.button(/^Export FIT/).click();
   await expect(app.text('Could not export the ride')).toBeVisible();

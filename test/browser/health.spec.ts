@@ -1,18 +1,12 @@
-import { expect, test, type App } from './app';
-import { finishAndSave, startRide } from './ride-steps';
-
-async function recordRide(app: App) {
-  await startRide(app);
-  await app.advance(120);
-  return finishAndSave(app);
-}
+import { expect, test } from './app';
+import { recordRide } from './ride-steps';
 
 test('acceptance 10: with Health denied the ride is saved locally, with the warning', async ({
   app,
   page,
 }) => {
   await app.open({ 'health.access': 'none' });
-  const rideId = await recordRide(app);
+  const rideId = await recordRide(app, 120);
   await page.reload();
 
   await expect(app.text('Not saved to Health — enable in Settings')).toBeVisible();
@@ -27,7 +21,7 @@ test('acceptance 10: with Health denied the ride is saved locally, with the warn
 
 test('Retry after a partial save leaves one workout', async ({ app }) => {
   await app.open({ 'health.failure': 'beforeRoute' });
-  await recordRide(app);
+  await recordRide(app, 120);
   await expect(app.text('The route could not be saved')).toBeVisible();
 
   await app.panel('Health').getByLabel('Saving').selectOption('Works');
@@ -38,7 +32,7 @@ test('Retry after a partial save leaves one workout', async ({ app }) => {
 
 test('a saved ride has a Health badge in History', async ({ app }) => {
   await app.open();
-  await recordRide(app);
+  await recordRide(app, 120);
   await app.button('Back').click();
   await app.tab('History').click();
   await expect(app.text(/^Health$/)).toBeVisible();

@@ -15,6 +15,13 @@ export async function finishAndSave(app: App): Promise<string> {
   return app.page.url().split('/').at(-1)!;
 }
 
+/** Returns the ride's id, and ends on its Summary. */
+export async function recordRide(app: App, durationS: number): Promise<string> {
+  await startRide(app);
+  await app.advance(durationS);
+  return finishAndSave(app);
+}
+
 /** A field of the current page, or any other labelled figure. Its name is "Distance: 1.20 km". */
 export function field(app: App, label: string): Locator {
   return app.screen.getByRole('group', { name: new RegExp(`^${label}: `) });

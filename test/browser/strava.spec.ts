@@ -2,7 +2,7 @@ import { listen } from '@dev/strava/server/listen';
 import { createStravaServer, type StravaServer } from '@dev/strava/server/strava-server';
 import { SUBSCRIBER } from '../support/routes';
 import { test as base, expect, type App } from './app';
-import { finishAndSave, startRide } from './ride-steps';
+import { recordRide } from './ride-steps';
 
 const RETRY_DELAYS_S = [30, 120, 480, 1920];
 const FIRST_POLL_DELAY_S = 2;
@@ -27,12 +27,6 @@ async function connectAccount(app: App) {
   await expect(app.button('Disconnect Strava')).toBeVisible();
 }
 
-async function recordRide(app: App) {
-  await startRide(app);
-  await app.advance(90);
-  return finishAndSave(app);
-}
-
 async function waitForUpload(app: App) {
   await expect(app.text('Processing on Strava')).toBeVisible();
   await app.advance(FIRST_POLL_DELAY_S);
@@ -45,7 +39,7 @@ test('acceptance 8: an upload is queued offline and done after reconnecting', as
 }) => {
   await connectAccount(app);
   await app.panel('Phone').getByLabel('Online').uncheck();
-  const rideId = await recordRide(app);
+  const rideId = await recordRide(app, 90);
   await expect(app.text('Queued for Strava')).toBeVisible();
   await expect(app.text('Waiting for a connection.')).toBeVisible();
   await app.expectAccessible();
@@ -59,7 +53,7 @@ test('acceptance 8: an upload is queued offline and done after reconnecting', as
 test('History shows the upload status, also after a restart', async ({ app, page }) => {
   await connectAccount(app);
   await app.panel('Phone').getByLabel('Online').uncheck();
-  await recordRide(app);
+  await recordRide(app, 90);
   await page.goto('/history');
   await app.text('Upload queued').click();
 
@@ -71,7 +65,7 @@ test('History shows the upload status, also after a restart', async ({ app, page
 
 test('View on Strava opens the uploaded activity', async ({ app, strava }) => {
   await connectAccount(app);
-  await recordRide(app);
+  await recordRide(app, 90);
   await waitForUpload(app);
   await app.button('View on Strava').click();
   await expect(app.panel('Phone')).toContainText(
@@ -81,7 +75,7 @@ test('View on Strava opens the uploaded activity', async ({ app, strava }) => {
 
 test('Retry completes an upload that failed after 5 attempts', async ({ app, strava }) => {
   strava.control({ fault: 'serverError' });
-  await recordRide(app);
+  await recordRide(app, 90);
   await app.button('Upload to Strava').click();
   for (const [index, delayS] of RETRY_DELAYS_S.entries()) {
     await expect(app.text(`Try ${index + 2} of 5`)).toBeVisible();

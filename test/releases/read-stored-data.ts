@@ -1,12 +1,12 @@
 import type { RunningApp } from '@dev/headless/device';
-import type { TrackPoint } from '@/core/ride/ride';
+import { readTrack } from '@test/support/scripted-ride';
 
 /** Everything that a rider has stored, read through the app's services. */
-export async function readStoredData({ store, rides, routes, ...app }: RunningApp) {
+export async function readStoredData(app: RunningApp) {
+  const { store, rides, routes } = app;
   const finishedRides = [];
   for (const { id, outline } of await rides.list({ limit: 100 })) {
-    const track: TrackPoint[] = [];
-    for await (const points of rides.track(id)) track.push(...points);
+    const track = await readTrack(app, id);
     finishedRides.push({ ...(await rides.get(id)), outline, track });
   }
   return {

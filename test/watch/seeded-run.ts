@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 import { liveRide, startRide } from '@test/support/rides';
-import type { TrackPoint } from '@/core/ride/ride';
+import { readTrack } from '@test/support/scripted-ride';
 import { buildSetup } from '@/features/watch/setup';
 import { HEART_RATE_INTERVAL_S, RideSimulation, SPEED_MPS } from './ride-simulation';
 import { createSeededRandom } from './seeded-random';
@@ -87,8 +87,7 @@ async function expectEachReadingOnce(
   simulation: RideSimulation,
   ride: { id: string; startedAt: string },
 ): Promise<number> {
-  const track: TrackPoint[] = [];
-  for await (const chunk of link.app!.rides.track(ride.id)) track.push(...chunk);
+  const track = await readTrack(link.app!, ride.id);
   const heartRates = track.flatMap(({ hr }) => hr ?? []);
   const sortedHeartRates = [...heartRates].sort((a, b) => a - b);
   expect(heartRates, 'a duplicated reading breaks the increasing order').toEqual(sortedHeartRates);
